@@ -1,0 +1,10 @@
+module.exports = {
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,modules,dev}/**/*.test.ts'],
+    },
+    '<rootDir>/test/screens/jest.config.js',
+    '<rootDir>/test/media/jest.config.js',
+  ],
+};

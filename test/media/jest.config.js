@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'media',
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/media/**/*.test.ts'],
+};
