@@ -9,8 +9,8 @@ const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 const ALLOWED_IMPORTS = {
   app: ['screens'],
   screens: ['stores', 'jobs', 'planner', 'services', 'ui', 'model'],
-  stores: ['jobs', 'database', 'planner', 'services', 'ui', 'model'],
-  jobs: ['database', 'planner', 'services', 'model'],
+  stores: ['jobs', 'database', 'planner', 'services', 'model'],
+  jobs: ['database', 'planner', 'services', 'ui/strings', 'model'],
   database: ['services', 'model'],
   planner: ['model'],
   services: ['model'],

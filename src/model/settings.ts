@@ -1,4 +1,4 @@
-import type { ClipLengthS, Frame, Quality, TargetApp } from './export-options';
+import type { ClipLengthS, ExportOptions, Frame, Mode, Quality, TargetApp } from './export-options';
 
 export interface Settings {
   defaultClipLengthS: ClipLengthS;
@@ -15,3 +15,22 @@ export const INITIAL_SETTINGS: Settings = {
   defaultTargetApp: 'any',
   tipDismissed: false,
 };
+
+/** Returns the selections that an editor opens with. `sourceDurationMs` is 0 for a photo. */
+export function createDefaultOptions(
+  settings: Settings,
+  mode: Mode,
+  sourceDurationMs: number,
+): ExportOptions {
+  return {
+    mode,
+    frame: settings.defaultFrame,
+    targetApp: settings.defaultTargetApp,
+    trimStartMs: 0,
+    trimEndMs: sourceDurationMs,
+    isMuted: false,
+    clipLengthS: settings.defaultClipLengthS,
+    quality: settings.defaultQuality,
+    photoVideoS: 10,
+  };
+}
