@@ -1,0 +1,44 @@
+import { getJobDirectoryUri, getOutputDirectoryUri } from './job-files';
+import type { JobRepository } from '../database/job-repository';
+import type { ErrorCode } from '../model/export-error';
+import type { Job } from '../model/job';
+import type { FileStorage } from '../services/services';
+
+export type StopReason = ErrorCode | 'cancelled';
+
+/**
+ * The changes that touch both a job's row and its files. Each is ordered so that launch recovery
+ * completes it when the process is killed halfway.
+ */
+export class JobCleanup {
+  constructor(
+    private readonly jobs: JobRepository,
+    private readonly fileStorage: FileStorage,
+  ) {}
+
+  /** Ends a queued or running job. It loses its partial outputs and keeps its source. */
+  async recordStop(job: Job, reason: StopReason): Promise<void> {
+    await this.fileStorage.deleteDirectory(getOutputDirectoryUri(this.fileStorage.rootUri, job.id));
+    if (reason === 'cancelled') {
+      await this.jobs.markJobCancelled(job.id);
+    } else {
+      await this.jobs.markJobFailed(job.id, reason);
+    }
+  }
+
+  async deleteSource(job: Job): Promise<void> {
+    await this.fileStorage.deleteFile(job.sourceUri);
+    await this.jobs.markSourceDeleted(job.id);
+  }
+
+  async deleteJob(jobId: string): Promise<void> {
+    await this.jobs.deleteJob(jobId);
+    await this.fileStorage.deleteDirectory(getJobDirectoryUri(this.fileStorage.rootUri, jobId));
+  }
+
+  async deleteAllJobs(): Promise<void> {
+    for (const jobId of await this.jobs.deleteAllJobs()) {
+      await this.fileStorage.deleteDirectory(getJobDirectoryUri(this.fileStorage.rootUri, jobId));
+    }
+  }
+}

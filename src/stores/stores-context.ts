@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { Stores } from './create-stores';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  const stores = use(StoresContext);
+  if (stores === null) {
+    throw new Error('useStores must be called inside StoresContext');
+  }
+  return stores;
+}
