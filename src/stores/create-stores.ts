@@ -48,7 +48,7 @@ export function createStores(services: Services): Stores {
     onCapabilitiesChange: (change) => activeJob.updateCapabilities(change),
   });
 
-  const launch = new LaunchStore(services, async () => {
+  const launch = new LaunchStore(async () => {
     await migrateDatabase(services.database);
     await recoverJobs(repositories.jobs, services.fileStorage);
     await Promise.all([settings.loadSettings(), history.loadFirstPage()]);

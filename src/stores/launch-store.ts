@@ -1,7 +1,5 @@
 import { proxy } from 'valtio';
 
-import type { Services } from '../services/services';
-
 interface LaunchState {
   status: 'loading' | 'ready' | 'failed';
 }
@@ -9,20 +7,16 @@ interface LaunchState {
 export class LaunchStore {
   readonly state = proxy<LaunchState>({ status: 'loading' });
 
-  constructor(
-    private readonly services: Services,
-    private readonly loadStoredData: () => Promise<void>,
-  ) {}
+  constructor(private readonly loadStoredData: () => Promise<void>) {}
 
-  /** The entry point calls this once per runtime; after a failure, the Retry button does. */
+  /** The entry point calls this once per runtime; after a rejection, the Retry button does. */
   async launchApp(): Promise<void> {
-    this.state.status = 'loading';
     try {
       await this.loadStoredData();
       this.state.status = 'ready';
     } catch (error) {
-      this.services.logError('launchApp failed', error);
       this.state.status = 'failed';
+      throw error;
     }
   }
 }
