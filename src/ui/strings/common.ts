@@ -5,6 +5,7 @@ export const common = {
   appName: 'Clearpost',
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   retry: 'Retry',
   openSettings: 'Open settings',

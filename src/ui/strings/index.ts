@@ -1,10 +1,26 @@
+import { about } from './about';
 import { common } from './common';
+import { editor } from './editor';
+import { history } from './history';
+import { home } from './home';
 import { job } from './job';
+import { progress } from './progress';
+import { result } from './result';
+import { root } from './root';
+import { settings } from './settings';
 import { targetAppSheet } from './target-app-sheet';
 
 /** All text that users see, grouped by where it appears. */
 export const strings = {
+  about,
   common,
+  editor,
+  history,
+  home,
   job,
+  progress,
+  result,
+  root,
+  settings,
   targetAppSheet,
 };

@@ -1,0 +1,62 @@
+import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
+import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
+import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
+import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSnapshot } from 'valtio';
+
+import { LaunchFailureScreen } from './launch-failure-screen';
+import { useStores } from '../../stores/stores-context';
+import { ToastHost } from '../../ui/components/toast';
+import { useColors } from '../../ui/theme';
+
+const FONT_SOURCES = { Geist_400Regular, Geist_500Medium, Geist_600SemiBold, Geist_700Bold };
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const { status } = useSnapshot(useStores().launch.state);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isLoading = status === 'loading' || (!areFontsLoaded && fontError === null);
+
+  useEffect(() => {
+    if (!isLoading) {
+      SplashScreen.hide();
+    }
+  }, [isLoading]);
+
+  if (isLoading) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <StatusBar />
+      {status === 'failed' ? (
+        <LaunchFailureScreen />
+      ) : (
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'fade' : 'default',
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      )}
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

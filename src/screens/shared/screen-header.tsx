@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../ui/components/icon-button';
+import { Text } from '../../ui/components/text';
+import { strings } from '../../ui/strings';
+import { sizes, spacing } from '../../ui/theme';
+
+const MAX_FONT_SCALE = 1.3;
+
+interface ScreenHeaderProps {
+  title?: string;
+  backIcon?: LucideIcon;
+  backLabel?: string;
+  /** Shown at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  backIcon = ChevronLeft,
+  backLabel = strings.common.back,
+  children,
+}: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <IconButton icon={backIcon} label={backLabel} onPress={() => router.back()} />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import type { TextStyle } from 'react-native';
+import { useColorScheme } from 'react-native';
+
+/** Controls over media look the same in both themes. */
+const mediaColors = {
+  media: '#000000',
+  mediaOverlay: 'rgba(0, 0, 0, 0.66)',
+  onMedia: '#FFFFFF',
+  onMediaMuted: 'rgba(255, 255, 255, 0.4)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+export const darkColors = {
+  ...mediaColors,
+  background: '#0B0F0E',
+  surface: '#161C1A',
+  surfaceRaised: '#232B28',
+  border: '#2C3632',
+  text: '#F2F6F4',
+  textMuted: '#9AA9A3',
+  accent: '#4BE3A1',
+  onAccent: '#04231A',
+  accentSurface: '#12332A',
+  warning: '#FFC55C',
+  warningSurface: '#352A12',
+  danger: '#FF8378',
+  dangerSurface: '#3A1A18',
+};
+
+export type Colors = typeof darkColors;
+export type ColorName = keyof Colors;
+
+export const lightColors: Colors = {
+  ...mediaColors,
+  background: '#F3F6F4',
+  surface: '#FFFFFF',
+  surfaceRaised: '#E6ECE9',
+  border: '#D8E0DC',
+  text: '#0E1714',
+  textMuted: '#55655E',
+  accent: '#04744F',
+  onAccent: '#FFFFFF',
+  accentSurface: '#D9F4E7',
+  warning: '#855400',
+  warningSurface: '#FFF0D1',
+  danger: '#B92A1F',
+  dangerSurface: '#FDE5E2',
+};
+
+/** The theme follows the system. */
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 16 };
+
+export const radius = { sm: 8, md: 12, lg: 16, card: 20, sheet: 28, pill: 999 };
+
+export const sizes = { button: 56, touchTarget: 48, icon: 20, iconSmall: 16 };
+
+/** Reanimated skips a timed animation when the system asks for reduced motion. */
+export const TRANSITION_MS = 200;
+
+export const fontFamilies = {
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+  bold: 'Geist_700Bold',
+};
+
+export const typography = {
+  display: { fontFamily: fontFamilies.bold, fontSize: 56, lineHeight: 60, letterSpacing: -1.5 },
+  title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  heading: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextStyle>;
+
+/** With more clips than this, the status ring and the segment bar are continuous. */
+export const MAX_SEGMENT_COUNT = 12;
