@@ -19,7 +19,7 @@ import { radius, spacing, TRANSITION_MS, useColors } from '../theme';
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
-export interface SheetProps {
+export interface SheetPanelProps {
   isOpen: boolean;
   /** Called for a scrim tap, a swipe down, the Android back button and VoiceOver's escape. */
   onClose: () => void;
@@ -28,7 +28,7 @@ export interface SheetProps {
 }
 
 /** The scrim and the sliding panel of a `Sheet`. */
-export function SheetPanel({ isOpen, onClose, children }: SheetProps) {
+export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();

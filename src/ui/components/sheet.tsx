@@ -3,8 +3,10 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { TRANSITION_MS } from '../theme';
-import type { SheetProps } from './sheet-panel';
+import type { SheetPanelProps } from './sheet-panel';
 import { SheetPanel } from './sheet-panel';
+
+export type SheetProps = SheetPanelProps;
 
 export function Sheet({ isOpen, onClose, children }: SheetProps) {
   const [isMounted, setIsMounted] = useState(isOpen);

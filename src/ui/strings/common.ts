@@ -7,6 +7,8 @@ export const common = {
   close: 'Close',
   dismiss: 'Dismiss',
   cancel: 'Cancel',
+  delete: 'Delete',
+  keep: 'Keep',
   retry: 'Retry',
   openSettings: 'Open settings',
   actionFailed: "That didn't work. Try again.",

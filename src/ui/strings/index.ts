@@ -1,5 +1,6 @@
 import { about } from './about';
 import { common } from './common';
+import { deleteJobSheet } from './delete-job-sheet';
 import { editor } from './editor';
 import { history } from './history';
 import { home } from './home';
@@ -14,6 +15,7 @@ import { targetAppSheet } from './target-app-sheet';
 export const strings = {
   about,
   common,
+  deleteJobSheet,
   editor,
   history,
   home,
