@@ -5,6 +5,12 @@ import type {
   TranscodeStep,
   VideoEncoding,
 } from '../../../modules/transcoder/contract';
+import { MS_PER_SECOND } from '../../../src/model/units';
+
+const MAX_RATE_BUFFER_MS = 2000;
+/** Of the output's duration. */
+const MAX_RATE_BUFFER_FRACTION = 0.1;
+const INITIAL_BUFFER_FULLNESS = 0.75;
 
 /**
  * Opens `path` at the last keyframe up to `seekMs`, which becomes timestamp 0. The frames before
@@ -26,9 +32,17 @@ export function buildVideoEncoderArguments(video: VideoEncoding, durationMs: num
   ];
 }
 
+/**
+ * The output exceeds `bitrateBps` by the bits that the rate buffer loses from start to end. x264
+ * ends with it about half full, so that is a quarter of the buffer, or 2.5% of a short output.
+ */
 function buildRateLimitArguments(bitrateBps: number, durationMs: number): string[] {
-  const bufferS = Math.min(2, durationMs / 10000);
-  return ['-maxrate', String(bitrateBps), '-bufsize', String(Math.round(bitrateBps * bufferS))];
+  const bufferMs = Math.min(MAX_RATE_BUFFER_MS, durationMs * MAX_RATE_BUFFER_FRACTION);
+  const bufferBits = Math.round((bitrateBps * bufferMs) / MS_PER_SECOND);
+  return [
+    ...['-maxrate', String(bitrateBps), '-bufsize', String(bufferBits)],
+    ...['-rc_init_occupancy', String(Math.round(bufferBits * INITIAL_BUFFER_FULLNESS))],
+  ];
 }
 
 export function buildAudioEncoderArguments(audio: AudioEncoding): string[] {
