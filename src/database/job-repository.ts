@@ -28,8 +28,9 @@ export class JobRepository {
     return this.queryJob('SELECT * FROM Job WHERE id = ?', [jobId]);
   }
 
-  listJobIds(): Promise<string[]> {
-    return this.queryJobIds('SELECT id FROM Job');
+  async listJobIds(): Promise<string[]> {
+    const rows = await this.database.executeSql('SELECT id FROM Job');
+    return rows.map((row) => v.parse(v.string(), row.id));
   }
 
   listPendingJobs(): Promise<Job[]> {
@@ -103,19 +104,10 @@ export class JobRepository {
     await this.database.executeSql('UPDATE Job SET hasSourceCopy = 0 WHERE id = ?', [jobId]);
   }
 
-  /** Deletes the job's outputs too. */
-  async deleteJob(jobId: string): Promise<void> {
-    await this.database.executeSql('DELETE FROM Job WHERE id = ?', [jobId]);
-  }
-
-  /** Resolves with the ids of the deleted jobs. */
-  deleteAllJobs(): Promise<string[]> {
-    return this.queryJobIds('DELETE FROM Job RETURNING id');
-  }
-
-  private async queryJobIds(sql: string): Promise<string[]> {
-    const rows = await this.database.executeSql(sql);
-    return rows.map((row) => v.parse(v.string(), row.id));
+  /** Deletes their outputs too. */
+  async deleteJobs(jobIds: string[]): Promise<void> {
+    const sql = 'DELETE FROM Job WHERE id IN (SELECT value FROM json_each(?))';
+    await this.database.executeSql(sql, [JSON.stringify(jobIds)]);
   }
 
   private async queryJobs(sql: string, parameters?: SqlValue[]): Promise<Job[]> {

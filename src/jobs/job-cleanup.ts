@@ -7,8 +7,9 @@ import type { FileStorage } from '../services/services';
 export type StopReason = ErrorCode | 'cancelled';
 
 /**
- * The changes that touch both a job's row and its files. Each is ordered so that launch recovery
- * completes it when the process is killed halfway.
+ * The changes that touch both a job's files and its row. The row changes last, so a process that is
+ * killed halfway leaves no file that the database has forgotten. On a full disk, deleting the files
+ * also makes room for SQLite's journal.
  */
 export class JobCleanup {
   constructor(
@@ -31,14 +32,10 @@ export class JobCleanup {
     await this.jobs.markSourceDeleted(job.id);
   }
 
-  async deleteJob(jobId: string): Promise<void> {
-    await this.jobs.deleteJob(jobId);
-    await this.fileStorage.deleteDirectory(getJobDirectoryUri(this.fileStorage.rootUri, jobId));
-  }
-
-  async deleteAllJobs(): Promise<void> {
-    for (const jobId of await this.jobs.deleteAllJobs()) {
+  async deleteJobs(jobIds: string[]): Promise<void> {
+    for (const jobId of jobIds) {
       await this.fileStorage.deleteDirectory(getJobDirectoryUri(this.fileStorage.rootUri, jobId));
     }
+    await this.jobs.deleteJobs(jobIds);
   }
 }

@@ -80,13 +80,13 @@ export class JobQueue {
 
   async deleteJob(jobId: string): Promise<void> {
     await this.stopJob(jobId);
-    await this.cleanup.deleteJob(jobId);
+    await this.cleanup.deleteJobs([jobId]);
     await this.publishJob(jobId);
   }
 
   async deleteAllJobs(): Promise<void> {
     await this.stopAllJobs('cancelled');
-    await this.cleanup.deleteAllJobs();
+    await this.cleanup.deleteJobs(await this.jobs.listJobIds());
     await this.observer.onAllJobsDeleted();
   }
 

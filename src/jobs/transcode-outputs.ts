@@ -14,7 +14,7 @@ export interface JobContext {
   job: Job;
   services: Services;
   signal: AbortSignal;
-  reportProgress: (progress: Pick<JobProgress, 'phase' | 'fraction' | 'currentStep'>) => void;
+  reportProgress: (change: Partial<JobProgress>) => void;
   retryAfterInterruption: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
 
@@ -41,18 +41,22 @@ export async function transcodeOutputs(
       return;
     }
     const transcodeJob = createTranscodeJob(context.job, targets.slice(completedCount));
-    let maxFraction = 0;
+    let reportedFraction = 0;
     const errorEvent = await runTranscodeJob(context.services.transcoder, transcodeJob, {
       signal: context.signal,
       onProgress: (event) => {
         const step = completedCount + event.step;
         const fraction = computeJobFraction(plannedOutputs, range, { ...event, step });
         // A transcoder that falls back to another encoder reports its step from 0 again.
-        maxFraction = Math.max(maxFraction, fraction);
+        if (fraction < reportedFraction) {
+          return;
+        }
+        reportedFraction = fraction;
         context.reportProgress({
           phase: step === interruptedStep ? 'restarting' : phase,
-          fraction: maxFraction,
+          fraction,
           currentStep: targets[step - 1]?.index ?? step,
+          stepFraction: event.fraction,
         });
       },
     });

@@ -16,6 +16,8 @@ export interface JobProgress {
   fraction: number;
   /** 1-based. */
   currentStep: number;
+  /** Progress of the current step, from 0 to 1. */
+  stepFraction: number;
   totalSteps: number;
   /** Unix time. */
   startedAtMs: number;
@@ -27,6 +29,7 @@ export function createInitialProgress(job: Job): JobProgress {
     phase: 'exporting',
     fraction: 0,
     currentStep: 1,
+    stepFraction: 0,
     totalSteps: job.totalSteps,
     startedAtMs: Date.now(),
   };
