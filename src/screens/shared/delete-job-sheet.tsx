@@ -4,7 +4,7 @@ import { Button } from '../../ui/components/button';
 import { MessageSheet } from '../../ui/components/message-sheet';
 import { strings } from '../../ui/strings';
 
-interface DeleteJobSheetProps {
+export interface DeleteJobSheetProps {
   entry: HistoryEntry;
   isOpen: boolean;
   /** Called for Keep and for a dismissal. */

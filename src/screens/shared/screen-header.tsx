@@ -13,6 +13,7 @@ const MAX_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   backIcon?: LucideIcon;
   backLabel?: string;
   /** Shown at the trailing edge. */
@@ -21,6 +22,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   backIcon = ChevronLeft,
   backLabel = strings.common.back,
   children,
@@ -32,6 +34,11 @@ export function ScreenHeader({
         {title !== undefined && (
           <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
           </Text>
         )}
       </View>

@@ -12,6 +12,7 @@ const VARIANT_COLORS = {
   surface: { background: 'surface', content: 'text' },
   media: { background: 'mediaOverlay', content: 'onMedia' },
   accent: { background: 'accent', content: 'onAccent' },
+  danger: { background: 'dangerSurface', content: 'danger' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {

@@ -4,10 +4,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useColors } from '../theme';
 
+interface ScreenProps {
+  /** False lets a list scroll under the home bar. Pad its content with `useBottomInset`. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
+export function useBottomInset(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+}
+
 /** Fills the display, and keeps its children clear of the status bar and the home bar. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ hasBottomInset = true, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
 
   return (
     <View
@@ -18,7 +29,7 @@ export function Screen({ children }: { children: ReactNode }) {
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
-          paddingBottom: Math.max(insets.bottom, spacing.lg),
+          paddingBottom: hasBottomInset ? bottomInset : 0,
         },
       ]}
     >

@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 const MAX_BODY_SEGMENT_COUNT = 3;
 const MAX_FONT_SCALE = 1.5;
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
   label: string;
   values: readonly Value[];

@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { strings } from '../strings';
 import { radius, spacing, TRANSITION_MS, useColors } from '../theme';
+import { useBottomInset } from './screen';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -31,6 +32,7 @@ export interface SheetPanelProps {
 export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { height: windowHeight } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -63,7 +65,7 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      style={[styles.container, { paddingTop: insets.top + spacing.lg }, !isOpen && styles.closing]}
       onAccessibilityEscape={onClose}
     >
       <Animated.View
@@ -80,7 +82,7 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
         <Animated.View
           style={[
             styles.panel,
-            { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            { backgroundColor: colors.surface, paddingBottom: bottomInset },
             panelStyle,
           ]}
         >
@@ -102,6 +104,8 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  // Swallows the second tap of a double tap while the sheet slides out.
+  closing: { pointerEvents: 'box-only' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: {
     width: 36,

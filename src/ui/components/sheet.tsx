@@ -1,14 +1,21 @@
+import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
-import { Modal } from 'react-native';
+import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { TRANSITION_MS } from '../theme';
 import type { SheetPanelProps } from './sheet-panel';
 import { SheetPanel } from './sheet-panel';
 
-export type SheetProps = SheetPanelProps;
+export interface SheetProps extends SheetPanelProps {
+  /**
+   * Covers the parent view instead of opening a Modal. Use it right before or after a system
+   * screen, because iOS presents one view controller at a time.
+   */
+  isInline?: boolean;
+}
 
-export function Sheet({ isOpen, onClose, children }: SheetProps) {
+export function Sheet({ isOpen, onClose, isInline = false, children }: SheetProps) {
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
@@ -19,6 +26,16 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
     return () => clearTimeout(timer);
   }, [isOpen]);
 
+  const panel = (
+    <SheetPanel isOpen={isOpen} onClose={onClose}>
+      {children}
+    </SheetPanel>
+  );
+
+  if (isInline) {
+    return isMounted && <InlineOverlay onRequestClose={onClose}>{panel}</InlineOverlay>;
+  }
+
   return (
     <Modal
       visible={isMounted}
@@ -28,11 +45,28 @@ export function Sheet({ isOpen, onClose, children }: SheetProps) {
       onRequestClose={onClose}
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <SheetPanel isOpen={isOpen} onClose={onClose}>
-          {children}
-        </SheetPanel>
-      </GestureHandlerRootView>
+      <GestureHandlerRootView>{panel}</GestureHandlerRootView>
     </Modal>
   );
+}
+
+interface InlineOverlayProps {
+  /** Called for the Android back button. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+function InlineOverlay({ onRequestClose, children }: InlineOverlayProps) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onRequestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onRequestClose]);
+
+  return <View style={StyleSheet.absoluteFill}>{children}</View>;
 }

@@ -5,6 +5,7 @@ import { editor } from './editor';
 import { history } from './history';
 import { home } from './home';
 import { job } from './job';
+import { pickFailure } from './pick-failure';
 import { progress } from './progress';
 import { result } from './result';
 import { root } from './root';
@@ -20,6 +21,7 @@ export const strings = {
   history,
   home,
   job,
+  pickFailure,
   progress,
   result,
   root,

@@ -1,5 +1,6 @@
 import { formatPercent } from '../formatters';
 import { formatCount } from './plural';
+import type { ErrorCode } from '../../model/export-error';
 import type { Mode } from '../../model/export-options';
 import type { JobProgress } from '../../model/job-progress';
 
@@ -8,6 +9,16 @@ const OUTPUT_NOUNS: Record<Mode, string> = {
   full: 'video',
   photo: 'photo',
   photoVideo: 'video',
+};
+
+/** Short enough for one line of a row. */
+const ERROR_SUMMARIES: Record<ErrorCode, string> = {
+  unsupported_codec: "File can't be read",
+  no_space: 'Not enough storage',
+  source_missing: 'Original is missing',
+  size_unreachable: "Won't fit that size",
+  interrupted: 'Interrupted',
+  encode_failed: 'Something went wrong',
 };
 
 function formatStep(mode: Mode, progress: JobProgress): string {
@@ -33,6 +44,8 @@ export const job = {
   stopped: 'Export stopped',
   paused: 'Open Clearpost to finish this export.',
   formatStep,
+  formatErrorSummary: (errorCode: ErrorCode | null) =>
+    ERROR_SUMMARIES[errorCode ?? 'encode_failed'],
   formatProgress: (mode: Mode, progress: JobProgress) =>
     `${formatStep(mode, progress)} · ${formatPercent(progress.fraction)}`,
   formatReady: (mode: Mode, outputCount: number) =>
