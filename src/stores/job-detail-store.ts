@@ -18,6 +18,15 @@ export interface JobDetail {
   outputs: readonly StoredOutput[];
 }
 
+export function listAvailableOutputs(detail: JobDetail): StoredOutput[] {
+  return detail.outputs.filter((output) => !output.isFileMissing);
+}
+
+/** Returns the output to post next, skipping any whose file is missing. */
+export function findNextOutput(detail: JobDetail): StoredOutput | undefined {
+  return listAvailableOutputs(detail).find((output) => output.index >= detail.job.nextOutputIndex);
+}
+
 export interface SpaceRequirement {
   requiredBytes: number;
   availableBytes: number;

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ClipList } from './clip-list';
+import { ResultHeading } from './result-heading';
+import { ResultNotes } from './result-notes';
+import type { Size } from '../../planner/resolution-tier';
+import type { JobDetail } from '../../stores/job-detail-store';
+import { spacing } from '../../ui/theme';
+import { MeasuredArea } from '../job/measured-area';
+
+/** Leaves room for the controls on a very wide picture. */
+const MIN_PICTURE_HEIGHT = 120;
+
+/** Landscape clips, one under another at the full width. */
+export function ClipColumn({ detail, aspectRatio }: { detail: JobDetail; aspectRatio: number }) {
+  function computePictureSize(area: Size): Size {
+    const width = area.width - 2 * spacing.screen;
+    return { width, height: Math.max(Math.round(width / aspectRatio), MIN_PICTURE_HEIGHT) };
+  }
+
+  // The notes come first here, because the end of the list can be 200 clips away.
+  const header = (
+    <View style={styles.header}>
+      <ResultHeading detail={detail} />
+      <ResultNotes detail={detail} />
+    </View>
+  );
+
+  return (
+    <MeasuredArea minHeight={MIN_PICTURE_HEIGHT}>
+      {(area) => (
+        <ClipList detail={detail} pictureSize={computePictureSize(area)} header={header} />
+      )}
+    </MeasuredArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});
