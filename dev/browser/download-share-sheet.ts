@@ -1,0 +1,22 @@
+import { host } from './host-client';
+import type { ShareSheet } from '../../src/services/services';
+
+/** Chromium drops downloads beyond 10 per second. */
+const DOWNLOAD_INTERVAL_MS = 150;
+
+export const downloadShareSheet: ShareSheet = {
+  shareFile: downloadFile,
+  async shareFiles(uris) {
+    for (const uri of uris) {
+      await downloadFile(uri);
+      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+    }
+  },
+};
+
+async function downloadFile(uri: string): Promise<void> {
+  if (!(await host.fileStorage.hasFile.mutate(uri))) {
+    throw new Error(`uri (${uri}) does not exist`);
+  }
+  Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+}
