@@ -1,22 +1,29 @@
 import { proxy } from 'valtio';
 
-import type { MediaInfo } from '../../modules/transcoder/contract';
+import type { MediaInfo, ThumbnailRequest } from '../../modules/transcoder/contract';
 import type { Draft } from '../jobs/draft';
 import { createQueuedJob } from '../jobs/draft';
 import { getJobDirectoryUri, getJobThumbnailUri, getPreviewDirectoryUri } from '../jobs/job-files';
 import type { JobQueue } from '../jobs/job-queue';
 import { createPreviewRequest } from '../jobs/thumbnails';
 import type { ExportOptions } from '../model/export-options';
+import type { TimeRange } from '../planner/clip-ranges';
 import type { Services } from '../services/services';
 
 /** Small batches fill the filmstrip progressively, and free the decoder soon after Export. */
 const PREVIEW_BATCH_SIZE = 4;
 
+interface Preview {
+  uri: string;
+  timeMs: number;
+}
+
 interface EditorSessionState {
   status: 'editing' | 'exported' | 'discarded';
   options: ExportOptions;
   /** One large image of a photo, or the filmstrip frames of a video that have loaded so far. */
-  previewUris: readonly string[];
+  previews: readonly Preview[];
+  readonly previewUris: readonly string[];
   /** `null` until it is measured. */
   availableBytes: number | null;
 }
@@ -28,7 +35,12 @@ export class EditorSession {
   readonly sourceUri: string;
   readonly source: MediaInfo;
   readonly thumbnailUri: string;
+  /** The limit on the long side of each of `state.previews`. */
+  readonly previewSidePx: number;
   readonly state: EditorSessionState;
+  private readonly previewDirectoryUri: string;
+  private readonly previewRequest: ThumbnailRequest;
+  private latestRangeRequest: ThumbnailRequest | null = null;
   private previewsPromise = Promise.resolve();
 
   constructor(
@@ -40,12 +52,20 @@ export class EditorSession {
     this.sourceUri = draft.sourceUri;
     this.source = draft.source;
     this.thumbnailUri = getJobThumbnailUri(services.fileStorage.rootUri, draft.id);
-    this.state = proxy<EditorSessionState>({
+    this.previewDirectoryUri = getPreviewDirectoryUri(services.fileStorage.rootUri, draft.id);
+    this.previewRequest = createPreviewRequest(draft, this.previewDirectoryUri);
+    this.previewSidePx = this.previewRequest.maxSidePx;
+
+    const initialState: EditorSessionState = {
       status: 'editing',
       options: draft.options,
-      previewUris: [],
+      previews: [],
+      get previewUris() {
+        return this.previews.map((preview) => preview.uri);
+      },
       availableBytes: null,
-    });
+    };
+    this.state = proxy(initialState);
   }
 
   /** Trim times are whole milliseconds, inside the source and at least one second apart. */
@@ -53,13 +73,22 @@ export class EditorSession {
     Object.assign(this.state.options, change);
   }
 
-  /** A failure is only logged: the editor works with `thumbnailUri` alone. */
   startLoadingPreviews(): void {
-    this.previewsPromise = this.extractPreviews().catch((error: unknown) => {
-      if (this.state.status === 'editing') {
-        this.services.logError(`extractPreviews failed for draft (${this.id})`, error);
-      }
-    });
+    this.enqueuePreviews(this.previewRequest);
+  }
+
+  /** Adds `frameCount` evenly spaced frames of `range`. A later call cancels those still to load. */
+  startLoadingRangePreviews(range: TimeRange, frameCount: number): void {
+    const intervalMs = (range.endMs - range.startMs) / frameCount;
+    this.latestRangeRequest = {
+      ...this.previewRequest,
+      toleranceMs: Math.floor(intervalMs / 2),
+      thumbnails: Array.from({ length: frameCount }, (_, frameIndex) => {
+        const timeMs = Math.round(range.startMs + (frameIndex + 0.5) * intervalMs);
+        return { timeMs, outputUri: `${this.previewDirectoryUri}time-${timeMs}.jpg` };
+      }),
+    };
+    this.enqueuePreviews(this.latestRangeRequest);
   }
 
   async measureAvailableBytes(): Promise<void> {
@@ -91,24 +120,40 @@ export class EditorSession {
       this.state.status = 'discarded';
     }
     await this.previewsPromise;
-    await fileStorage.deleteDirectory(getPreviewDirectoryUri(fileStorage.rootUri, this.id));
+    await fileStorage.deleteDirectory(this.previewDirectoryUri);
     if (this.state.status === 'discarded') {
       await fileStorage.deleteDirectory(getJobDirectoryUri(fileStorage.rootUri, this.id));
     }
   }
 
-  private async extractPreviews(): Promise<void> {
-    const { fileStorage, transcoder } = this.services;
-    const directoryUri = getPreviewDirectoryUri(fileStorage.rootUri, this.id);
-    await fileStorage.createDirectory(directoryUri);
+  /** A failure is only logged: the editor works with `thumbnailUri` alone. */
+  private enqueuePreviews(request: ThumbnailRequest): void {
+    this.previewsPromise = this.previewsPromise
+      .then(() => this.extractPreviews(request))
+      .catch((error: unknown) => {
+        if (this.state.status === 'editing') {
+          this.services.logError(`extractPreviews failed for draft (${this.id})`, error);
+        }
+      });
+  }
 
-    const request = createPreviewRequest(this, directoryUri);
-    const remainingThumbnails = [...request.thumbnails];
-    while (remainingThumbnails.length > 0 && this.state.status === 'editing') {
+  private async extractPreviews(request: ThumbnailRequest): Promise<void> {
+    const { fileStorage, transcoder } = this.services;
+    await fileStorage.createDirectory(this.previewDirectoryUri);
+
+    const remainingThumbnails = request.thumbnails.filter(
+      (thumbnail) => !this.state.previewUris.includes(thumbnail.outputUri),
+    );
+    while (remainingThumbnails.length > 0 && this.isRequestActive(request)) {
       const thumbnails = remainingThumbnails.splice(0, PREVIEW_BATCH_SIZE);
       await transcoder.extractThumbnails({ ...request, thumbnails });
-      const outputUris = thumbnails.map((thumbnail) => thumbnail.outputUri);
-      this.state.previewUris = [...this.state.previewUris, ...outputUris];
+      const previews = thumbnails.map(({ outputUri, timeMs }) => ({ uri: outputUri, timeMs }));
+      this.state.previews = [...this.state.previews, ...previews];
     }
+  }
+
+  private isRequestActive(request: ThumbnailRequest): boolean {
+    const isCurrent = request === this.previewRequest || request === this.latestRangeRequest;
+    return isCurrent && this.state.status === 'editing';
   }
 }

@@ -1,0 +1,63 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSnapshot } from 'valtio';
+
+import { ExportBar } from './export-bar';
+import { summarizeExport } from './export-summary';
+import { OptionNotice } from './options/option-notice';
+import { TargetAppButton } from './options/target-app-button';
+import { useOptions } from './use-options';
+import { planExport } from '../../planner/plan-export';
+import type { EditorSession } from '../../stores/editor-session';
+import { Screen } from '../../ui/components/screen';
+import { strings } from '../../ui/strings';
+import { spacing } from '../../ui/theme';
+import { ScreenHeader } from '../shared/screen-header';
+
+interface EditorLayoutProps {
+  session: EditorSession;
+  /** The preview and the options. They scroll when they do not fit. */
+  children: ReactNode;
+}
+
+export function EditorLayout({ session, children }: EditorLayoutProps) {
+  const { options } = useOptions(session);
+  const { availableBytes } = useSnapshot(session.state);
+  const plan = planExport(session.source, options);
+  const missingBytes = availableBytes === null ? 0 : plan.requiredBytes - availableBytes;
+
+  return (
+    <Screen>
+      <ScreenHeader title={strings.common.modeNames[options.mode]}>
+        {options.mode !== 'photo' && <TargetAppButton session={session} />}
+      </ScreenHeader>
+      {/* A sheet is a React child of this view, which would otherwise consume its first tap to
+          dismiss the keyboard. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {missingBytes > 0 && (
+          <OptionNotice
+            tone="warning"
+            icon={HardDrive}
+            message={strings.editor.formatLowStorage(missingBytes)}
+          />
+        )}
+        {children}
+      </ScrollView>
+      <ExportBar session={session} summary={summarizeExport(session.source, options, plan)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/components/text';
+import { sizes, spacing } from '../../../ui/theme';
+
+interface OptionHeaderProps {
+  title: string;
+  /** Short lines below the title. The row has room for one, so its appearance moves no control. */
+  hints?: string[];
+  /** Shown at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function OptionHeader({ title, hints = [], children }: OptionHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <Text variant="caption" weight="medium" color="textMuted">
+          {title}
+        </Text>
+        {hints.map((hint) => (
+          <Text key={hint} variant="label" color="warning">
+            {hint}
+          </Text>
+        ))}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    // The row's own height separates it from the section above.
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  text: { flex: 1 },
+});

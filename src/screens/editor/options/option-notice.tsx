@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../ui/components/button';
+import { Text } from '../../../ui/components/text';
+import type { ColorName } from '../../../ui/theme';
+import { radius, sizes, spacing, useColors } from '../../../ui/theme';
+
+const TONE_COLORS = {
+  neutral: { background: 'surface', icon: 'textMuted', text: 'textMuted' },
+  success: { background: 'accentSurface', icon: 'accent', text: 'text' },
+  warning: { background: 'warningSurface', icon: 'warning', text: 'text' },
+  danger: { background: 'dangerSurface', icon: 'danger', text: 'text' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+interface OptionNoticeProps {
+  tone: keyof typeof TONE_COLORS;
+  icon: LucideIcon;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Says what the selected options lead to, and offers the change that fixes a problem. */
+export function OptionNotice({ tone, icon: Icon, message, action }: OptionNoticeProps) {
+  const colors = useColors();
+  const toneColors = TONE_COLORS[tone];
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[toneColors.background] }]}>
+      <Icon color={colors[toneColors.icon]} size={sizes.icon} />
+      <Text variant="caption" color={toneColors.text} aria-live="polite" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          {...action}
+          variant="secondary"
+          isCompact
+          style={[styles.action, { backgroundColor: colors.surface }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.lg,
+  },
+  message: { flex: 1 },
+  action: { maxWidth: '40%' },
+});
