@@ -116,7 +116,6 @@ export function TrimBar({ session, source, playback, keptRange, onMarkerMove }: 
 }
 
 const styles = StyleSheet.create({
-  // Time runs from left to right in every locale.
-  bar: { height: sizes.touchTarget + spacing.xs, direction: 'ltr' },
+  bar: { height: sizes.touchTarget + spacing.xs },
   track: { flex: 1, marginHorizontal: TRACK_INSET },
 });
