@@ -26,6 +26,7 @@ async function runDevEntry(): Promise<void> {
       metroUrl: metro.url,
     });
     console.log(`Clearpost is running at ${host.url}${HOST_PATHS.phoneFrame}`);
+    metro.output.on('line', console.log);
     host.samples.generateAllSamples().catch(console.error);
 
     await Promise.race([stopRequest, metro.exit]).finally(host.stop);

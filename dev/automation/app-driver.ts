@@ -13,6 +13,7 @@ import { SAMPLES, type SampleName } from '../sample-catalog';
 
 /** The first request waits while Metro builds the bundle. */
 const BUNDLE_TIMEOUT_MS = 300_000;
+const MAX_ERROR_LENGTH = 600;
 const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
 
 /** One fresh install of the app: a page, and a host with a temporary data directory. */
@@ -53,7 +54,13 @@ export class AppDriver {
 
   /** Starts the app at `route`. A second call kills the running app first. */
   async launchApp(route = '/'): Promise<void> {
-    await this.page.goto(this.host.url + route, { timeout: BUNDLE_TIMEOUT_MS });
+    const [bundle] = await Promise.all([
+      this.page.waitForResponse(/\.bundle\?/, { timeout: BUNDLE_TIMEOUT_MS }),
+      this.page.goto(this.host.url + route, { timeout: BUNDLE_TIMEOUT_MS }),
+    ]);
+    if (bundle.status() >= 400) {
+      throw new Error(`Bundling failed: ${(await bundle.text()).slice(0, MAX_ERROR_LENGTH)}`);
+    }
     await this.page.getByRole('button').first().waitFor();
   }
 

@@ -1,7 +1,7 @@
 import getPort from 'get-port';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { createInterface, type Interface } from 'node:readline';
 
 import { DEV_DIRECTORY } from './directories';
 
@@ -10,6 +10,8 @@ const READY_MESSAGE = 'Waiting on';
 
 export interface MetroProcess {
   url: string;
+  /** Emits `line` for each bundling result and browser log. */
+  output: Interface;
   /** Rejects when the process exits with a non-zero code. */
   exit: Promise<void>;
   stop: () => Promise<void>;
@@ -36,8 +38,9 @@ export async function startMetro(options: { shouldWatchFiles: boolean }): Promis
       throw new Error(`Metro exited with code ${child.exitCode}`);
     }
   });
+  const output = createInterface(child.stdout);
   const ready = new Promise<void>((resolve) => {
-    createInterface(child.stdout).on('line', (line) => {
+    output.on('line', (line) => {
       if (line.includes(READY_MESSAGE)) {
         resolve();
       }
@@ -47,6 +50,7 @@ export async function startMetro(options: { shouldWatchFiles: boolean }): Promis
 
   return {
     url: `http://localhost:${port}`,
+    output,
     exit,
     stop: () => {
       child.kill();
