@@ -3,16 +3,16 @@ import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSnapshot } from 'valtio';
 
 import { LaunchFailureScreen } from './launch-failure-screen';
+import { RootStack } from './root-stack';
 import { useStores } from '../../stores/stores-context';
 import { ToastHost } from '../../ui/components/toast';
 import { useColors } from '../../ui/theme';
@@ -23,7 +23,6 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
   const { status } = useSnapshot(useStores().launch.state);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isLoading = status === 'loading' || (!areFontsLoaded && fontError === null);
@@ -34,6 +33,11 @@ export function RootLayout() {
     }
   }, [isLoading]);
 
+  // The window shows between the splash screen and the first frame, and is white by default.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
   if (isLoading) {
     return null;
   }
@@ -41,17 +45,7 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar />
-      {status === 'failed' ? (
-        <LaunchFailureScreen />
-      ) : (
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? 'fade' : 'default',
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
-      )}
+      {status === 'failed' ? <LaunchFailureScreen /> : <RootStack />}
       <ToastHost />
     </GestureHandlerRootView>
   );
