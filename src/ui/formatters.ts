@@ -16,8 +16,8 @@ export function formatDecimal(value: number): string {
 
 /** Rounds down, so that only a finished job reads 100%. */
 export function formatPercent(fraction: number): string {
-  const basisPoints = Math.round(fraction * 10_000);
-  return percentFormat.format(Math.floor(basisPoints / 100) / 100);
+  // Without the epsilon, 0.29 × 100 is just below 29.
+  return percentFormat.format(Math.floor((fraction + Number.EPSILON) * 100) / 100);
 }
 
 /** Formats as m:ss, or h:mm:ss from one hour, to the nearest second. */

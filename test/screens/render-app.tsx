@@ -1,7 +1,9 @@
+import { screen, userEvent } from '@testing-library/react-native';
 import { act, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '../../src/services/services-context';
 import { StoresContext } from '../../src/stores/stores-context';
+import { TRANSITION_MS } from '../../src/ui/theme';
 
 /** Renders the real routes for the result of `launchTestApp`. Timers are fake from here on. */
 export async function renderApp({ services, stores }, initialUrl = '/') {
@@ -19,4 +21,11 @@ export async function renderApp({ services, stores }, initialUrl = '/') {
 /** Runs the timers and promises of the next `durationMs`, and renders what they change. */
 export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the button called `name`, then runs its action and the transition that follows. */
+export async function pressButton(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await advanceTimers(0);
+  await advanceTimers(TRANSITION_MS);
 }

@@ -17,15 +17,17 @@ interface HistoryRowProps {
   entry: HistoryEntry;
   /** Adds a Delete button, for users who cannot swipe or long-press. */
   isEditing: boolean;
+  isDisabled: boolean;
   onRequestDeletion: () => void;
 }
 
-export function HistoryRow({ entry, isEditing, onRequestDeletion }: HistoryRowProps) {
+export function HistoryRow({ entry, isEditing, isDisabled, onRequestDeletion }: HistoryRowProps) {
   const colors = useColors();
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       <Touchable
+        disabled={isDisabled}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onRequestDeletion}
         onPress={() => router.navigate(getJobHref(entry.job.id))}

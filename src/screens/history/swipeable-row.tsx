@@ -48,7 +48,7 @@ export const SwipeableRow = memo(function SwipeableRow({
       enabled={!isEditing}
       dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
       overshootFriction={8}
-      onSwipeableWillOpen={() => {
+      onSwipeableOpenStartDrag={() => {
         setIsOpen(true);
         onOpen(entry.job.id);
       }}
@@ -74,6 +74,7 @@ export const SwipeableRow = memo(function SwipeableRow({
       <HistoryRow
         entry={entry}
         isEditing={isEditing}
+        isDisabled={isOpen}
         onRequestDeletion={() => onRequestDeletion(entry)}
       />
     </Swipeable>

@@ -16,6 +16,9 @@ import { Text } from '../../ui/components/text';
 import { strings } from '../../ui/strings';
 import { radius, sizes, spacing, useColors } from '../../ui/theme';
 
+/** Centres the red balloon in a narrow crop. */
+const BALLOON_POSITION: ImageContentPosition = { left: '52%' };
+
 const ARTWORK_BY_MODE: Record<Mode, ComponentType> = {
   clips: ClipsArtwork,
   full: FullVideoArtwork,
@@ -68,7 +71,7 @@ function FullVideoArtwork() {
 
 function PhotoArtwork() {
   return (
-    <Picture source={balloonsImage} style={styles.photo}>
+    <Picture source={balloonsImage} contentPosition={BALLOON_POSITION} style={styles.photo}>
       <AccentBadge label={strings.home.artworkBadges.photo} style={styles.resolutionBadge} />
     </Picture>
   );
@@ -79,9 +82,13 @@ function PhotoVideoArtwork() {
 
   return (
     <>
-      <Picture source={balloonsImage} style={styles.sourcePhoto} />
+      <Picture
+        source={balloonsImage}
+        contentPosition={BALLOON_POSITION}
+        style={styles.sourcePhoto}
+      />
       <ArrowRight color={colors.textMuted} size={sizes.iconSmall} />
-      <Picture source={balloonsImage} style={styles.photoVideo}>
+      <Picture source={balloonsImage} contentPosition={BALLOON_POSITION} style={styles.photoVideo}>
         <SegmentBar segmentCount={1} filledCount={1} />
         <MediaBadge label={strings.home.artworkBadges.photoVideo} style={styles.durationBadge} />
       </Picture>
@@ -122,7 +129,7 @@ function AccentBadge({ label, style }: { label: string; style: StyleProp<ViewSty
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, minHeight: 96, borderRadius: radius.md, overflow: 'hidden' },
+  panel: { flexGrow: 1, minHeight: 104, borderRadius: radius.md, overflow: 'hidden' },
   canvas: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   picture: {
     alignItems: 'center',
@@ -135,23 +142,23 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: '8%',
     top: '21%',
-    width: '34%',
-    height: '64%',
+    height: '62%',
+    aspectRatio: 9 / 16,
     transform: [{ rotate: '-8deg' }],
   },
-  middleClip: { height: '78%', aspectRatio: 9 / 16 },
+  middleClip: { height: '76%', maxWidth: '46%', aspectRatio: 9 / 16 },
   lastClip: {
     position: 'absolute',
     right: '8%',
     top: '21%',
-    width: '34%',
-    height: '64%',
+    height: '62%',
+    aspectRatio: 9 / 16,
     transform: [{ rotate: '8deg' }],
   },
   fullVideo: { width: '82%', height: '58%' },
-  photo: { width: '60%', height: '76%' },
+  photo: { height: '72%', maxWidth: '78%', aspectRatio: 1 },
   sourcePhoto: { width: '28%', aspectRatio: 1 },
-  photoVideo: { width: '41%', height: '76%' },
+  photoVideo: { height: '76%', maxWidth: '42%', aspectRatio: 9 / 16 },
   playIcon: { padding: spacing.sm, borderRadius: radius.pill },
   accentBadge: {
     position: 'absolute',
@@ -160,6 +167,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   sizeBadge: { right: -spacing.sm, bottom: -spacing.md },
-  resolutionBadge: { right: -spacing.md, top: -spacing.sm },
-  durationBadge: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+  resolutionBadge: { right: -spacing.sm, top: -spacing.sm },
+  durationBadge: { position: 'absolute', bottom: spacing.xs },
 });

@@ -1,5 +1,5 @@
-import { formatInteger } from '../formatters';
 import type { MediaKind, Mode } from '../../model/export-options';
+import { formatInteger } from '../formatters';
 
 export const home = {
   title: 'What are you posting?',

@@ -1,4 +1,3 @@
-import { formatInteger } from '../formatters';
 import { formatCount } from './plural';
 
 export const pickFailure = {
