@@ -18,6 +18,7 @@ export function MeasuredArea({ minHeight, style, children }: MeasuredAreaProps) 
 
   return (
     <View
+      testID="measured-area"
       style={[styles.area, { minHeight }, style]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered can report an empty layout.

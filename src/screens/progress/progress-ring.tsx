@@ -1,30 +1,36 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../model/job';
 import type { JobProgress } from '../../model/job-progress';
 import { StatusRing } from '../../ui/components/status-ring';
 import { radius } from '../../ui/theme';
+import { MeasuredArea } from '../job/measured-area';
 import { JobThumbnail } from '../shared/job-thumbnail';
 
-const DIAMETER_PER_WINDOW_HEIGHT = 0.29;
+const MIN_DIAMETER = 120;
+const MAX_DIAMETER = 250;
 const STROKE_WIDTH = 8;
 const PICTURE_INSET = 18;
 
-/** The job's picture inside a ring with one segment per clip. */
+/** The job's picture inside a ring with one segment per clip. It shrinks on a short screen. */
 export function ProgressRing({ job, progress }: { job: Job; progress: JobProgress | null }) {
-  const diameter = Math.round(useWindowDimensions().height * DIAMETER_PER_WINDOW_HEIGHT);
-
   return (
-    <StatusRing
-      diameter={diameter}
-      strokeWidth={STROKE_WIDTH}
-      segmentCount={job.totalSteps}
-      fraction={progress === null ? 0 : computeRingFraction(progress)}
-    >
-      <View style={styles.picture}>
-        <JobThumbnail jobId={job.id} size={diameter - 2 * PICTURE_INSET} />
-      </View>
-    </StatusRing>
+    <MeasuredArea minHeight={MIN_DIAMETER} style={styles.area}>
+      {({ height: diameter }) => (
+        <View style={styles.ring}>
+          <StatusRing
+            diameter={diameter}
+            strokeWidth={STROKE_WIDTH}
+            segmentCount={job.totalSteps}
+            fraction={progress === null ? 0 : computeRingFraction(progress)}
+          >
+            <View style={styles.picture}>
+              <JobThumbnail jobId={job.id} size={diameter - 2 * PICTURE_INSET} />
+            </View>
+          </StatusRing>
+        </View>
+      )}
+    </MeasuredArea>
   );
 }
 
@@ -37,5 +43,7 @@ function computeRingFraction(progress: JobProgress): number {
 }
 
 const styles = StyleSheet.create({
+  area: { maxHeight: MAX_DIAMETER, alignSelf: 'stretch' },
+  ring: { alignSelf: 'center' },
   picture: { borderRadius: radius.pill, overflow: 'hidden' },
 });

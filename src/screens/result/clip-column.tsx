@@ -5,7 +5,7 @@ import { ResultHeading } from './result-heading';
 import { ResultNotes } from './result-notes';
 import type { Size } from '../../planner/resolution-tier';
 import type { JobDetail } from '../../stores/job-detail-store';
-import { spacing } from '../../ui/theme';
+import { spacing, useColors } from '../../ui/theme';
 import { MeasuredArea } from '../job/measured-area';
 
 /** Leaves room for the controls on a very wide picture. */
@@ -13,6 +13,8 @@ const MIN_PICTURE_HEIGHT = 120;
 
 /** Landscape clips, one under another at the full width. */
 export function ClipColumn({ detail, aspectRatio }: { detail: JobDetail; aspectRatio: number }) {
+  const colors = useColors();
+
   function computePictureSize(area: Size): Size {
     const width = area.width - 2 * spacing.screen;
     return { width, height: Math.max(Math.round(width / aspectRatio), MIN_PICTURE_HEIGHT) };
@@ -27,7 +29,10 @@ export function ClipColumn({ detail, aspectRatio }: { detail: JobDetail; aspectR
   );
 
   return (
-    <MeasuredArea minHeight={MIN_PICTURE_HEIGHT}>
+    <MeasuredArea
+      minHeight={MIN_PICTURE_HEIGHT}
+      style={[styles.area, { borderColor: colors.border }]}
+    >
       {(area) => (
         <ClipList detail={detail} pictureSize={computePictureSize(area)} header={header} />
       )}
@@ -36,5 +41,6 @@ export function ClipColumn({ detail, aspectRatio }: { detail: JobDetail; aspectR
 }
 
 const styles = StyleSheet.create({
+  area: { borderBottomWidth: StyleSheet.hairlineWidth },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -13,9 +13,10 @@ export const progress = {
   cancelHint: 'Stops the export and goes back to the editor',
   canLeave: 'You can leave the app. Progress stays in your notifications.',
   keepOpenTitle: 'Keep Clearpost open.',
-  keepOpenMessage: 'On this phone, leaving the app can pause the export.',
+  keepOpenMessage: 'Leaving the app can pause the export.',
   notificationsOffTitle: 'Notifications are off.',
-  notificationsOffMessage: "You can leave the app, but we can't tell you when it's done.",
+  notificationsOffMessage:
+    "You can still leave the app, but we can't tell you when the export is done.",
   needed: 'Needed',
   freeNow: 'Free now',
   changeOptions: 'Change options',

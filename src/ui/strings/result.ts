@@ -88,7 +88,7 @@ export const result = {
   formatAllMissingTitle: (mode: Mode, outputCount: number) =>
     outputCount === 1 ? `This ${job.outputNouns[mode]} is missing` : 'These clips are missing',
   allMissingMessage:
-    "Exports aren't part of phone backups. Check your gallery for a saved copy, or export the original again.",
+    "Exports aren't part of phone backups. Look for a copy in your gallery, or export again.",
 
   viewer: {
     play: 'Play',

@@ -1,0 +1,73 @@
+import { useEvent, useEventListener } from 'expo';
+import type { VideoPlayer } from 'expo-video';
+import { useVideoPlayer } from 'expo-video';
+import { useEffect, useRef, useState } from 'react';
+
+import { MS_PER_SECOND } from '../../model/units';
+import { usePauseWhenHidden } from '../shared/use-pause-when-hidden';
+
+const TIME_UPDATE_INTERVAL_MS = 100;
+
+function configurePlayer(player: VideoPlayer): void {
+  player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_MS / MS_PER_SECOND;
+}
+
+function seekPlayer(player: VideoPlayer, positionMs: number): void {
+  player.currentTime = positionMs / MS_PER_SECOND;
+}
+
+/** Plays `uri` from its start. `onEnd` is called when playback, not scrubbing, reaches the end. */
+export function usePlayback(uri: string, durationMs: number, onEnd: () => void) {
+  const player = useVideoPlayer(uri, configurePlayer);
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [positionMs, setPositionMs] = useState(0);
+  const scrubRef = useRef<{ wasPlaying: boolean } | null>(null);
+  const isAtEnd = positionMs >= durationMs - TIME_UPDATE_INTERVAL_MS;
+
+  usePauseWhenHidden(player);
+  useEffect(() => player.play(), [player]);
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (scrubRef.current === null) {
+      setPositionMs(Math.min(currentTime * MS_PER_SECOND, durationMs));
+    }
+  });
+  useEventListener(player, 'playToEnd', () => {
+    if (scrubRef.current === null) {
+      onEnd();
+    }
+  });
+
+  function seekTo(targetMs: number): void {
+    const clampedMs = Math.min(Math.max(targetMs, 0), durationMs);
+    setPositionMs(clampedMs);
+    seekPlayer(player, clampedMs);
+  }
+
+  function togglePlayback(): void {
+    if (isPlaying) {
+      player.pause();
+      return;
+    }
+    if (isAtEnd) {
+      seekTo(0);
+    }
+    player.play();
+  }
+
+  function beginScrub(): void {
+    scrubRef.current = { wasPlaying: isPlaying };
+    player.pause();
+  }
+
+  function endScrub(): void {
+    if (scrubRef.current?.wasPlaying && !isAtEnd) {
+      player.play();
+    }
+    scrubRef.current = null;
+  }
+
+  const hasFailed = status === 'error';
+  return { player, isPlaying, hasFailed, positionMs, seekTo, togglePlayback, beginScrub, endScrub };
+}
