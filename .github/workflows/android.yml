@@ -42,7 +42,7 @@ jobs:
         run: |
           "$ANDROID_HOME/cmdline-tools/latest/bin/apkanalyzer" manifest permissions "$APK_PATH" > permissions.txt
           cat permissions.txt
-          if grep -E 'INTERNET|READ_MEDIA_|ACCESS_MEDIA_LOCATION' permissions.txt; then
+          if grep -E 'INTERNET|EXTERNAL_STORAGE|READ_MEDIA_|ACCESS_MEDIA_LOCATION' permissions.txt; then
             echo '::error::The release APK requests a blocked permission.'
             exit 1
           fi
