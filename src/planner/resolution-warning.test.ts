@@ -37,3 +37,7 @@ it('is absent when the source already fits the lower tier', () => {
 it('is present when the lower canvas shrinks a small source', () => {
   expect(findWarning({ width: 854, height: 480 }, { frame: 'bars' })).not.toBeNull();
 });
+
+it('is absent when the source fits its limit and is remuxed', () => {
+  expect(findWarning({ codec: 'h264', bitrateBps: 200_000, sizeBytes: 12_000_000 }, {})).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { canRemux } from './plan-remux';
 import { getKeptAudio } from './plan-video';
 import type { ResolutionTier } from './resolution-tier';
 import { getPortraitBox, isWithinTier } from './resolution-tier';
@@ -19,7 +20,7 @@ export function findResolutionWarning(
   source: VideoInfo,
   options: ExportOptions,
 ): ResolutionWarning | null {
-  if (options.mode !== 'full') {
+  if (options.mode !== 'full' || canRemux(source, options)) {
     return null;
   }
 
