@@ -1,7 +1,9 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
 import { DEFAULT_VIEWPORT_NAME, VIEWPORT_NAMES } from '../../dev/automation/phone-viewports';
+import { getCallerDirectory } from '../../dev/host/script-process';
 
 const THEMES = ['dark', 'light'] as const;
 
@@ -19,7 +21,10 @@ function createChoiceSchema<Choice extends string>(choices: readonly Choice[]) {
 }
 
 const optionsSchema = v.object({
-  outputDirectory: v.string(),
+  outputDirectory: v.pipe(
+    v.string(),
+    v.transform((directory) => path.resolve(getCallerDirectory(), directory)),
+  ),
   filter: v.pipe(
     v.string(),
     v.transform((pattern) => new RegExp(pattern)),
