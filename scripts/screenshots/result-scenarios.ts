@@ -105,11 +105,10 @@ export const resultScenarios: Scenarios = {
     const { app, page, captureScreen } = context;
     await openResult(context, BLURRED_CLIPS);
     await app.getButton(/^Play clip 4/).click();
-    await app.getButton('Pause').click();
+    await page.waitForFunction(() => document.querySelector('video')?.ended);
     await captureScreen('viewer-clip');
 
-    await page.route(/clip-03\.mp4$/, (route) => route.fulfill({ body: 'not a video' }));
-    await app.getButton('Previous clip').click();
+    await page.locator('video').dispatchEvent('error', { bubbles: false });
     await page.getByText("This video can't be played here.").waitFor();
     await captureScreen('viewer-playback-failed');
   },

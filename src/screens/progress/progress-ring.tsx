@@ -8,7 +8,7 @@ import { MeasuredArea } from '../job/measured-area';
 import { JobThumbnail } from '../shared/job-thumbnail';
 
 const MIN_DIAMETER = 120;
-const MAX_DIAMETER = 250;
+const MAX_DIAMETER = 264;
 const STROKE_WIDTH = 8;
 const PICTURE_INSET = 18;
 

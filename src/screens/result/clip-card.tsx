@@ -63,7 +63,7 @@ export const ClipCard = memo(function ClipCard(props: ClipCardProps) {
           )}
         </View>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {strings.result.formatOutputDetails(clip)}
+          {strings.result.formatFileDetails(clip)}
         </Text>
       </View>
     </View>

@@ -22,25 +22,30 @@ export function ClipColumn({ detail, aspectRatio }: { detail: JobDetail; aspectR
 
   // The notes come first here, because the end of the list can be 200 clips away.
   const header = (
-    <View style={styles.header}>
-      <ResultHeading detail={detail} />
+    <View style={styles.notes}>
       <ResultNotes detail={detail} />
     </View>
   );
 
   return (
-    <MeasuredArea
-      minHeight={MIN_PICTURE_HEIGHT}
-      style={[styles.area, { borderColor: colors.border }]}
-    >
-      {(area) => (
-        <ClipList detail={detail} pictureSize={computePictureSize(area)} header={header} />
-      )}
-    </MeasuredArea>
+    <>
+      <View style={styles.heading}>
+        <ResultHeading detail={detail} />
+      </View>
+      <MeasuredArea
+        minHeight={MIN_PICTURE_HEIGHT}
+        style={[styles.area, { borderColor: colors.border }]}
+      >
+        {(area) => (
+          <ClipList detail={detail} pictureSize={computePictureSize(area)} header={header} />
+        )}
+      </MeasuredArea>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   area: { borderBottomWidth: StyleSheet.hairlineWidth },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  notes: { gap: spacing.md },
 });

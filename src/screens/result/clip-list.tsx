@@ -10,6 +10,8 @@ import { findNextOutput } from '../../stores/job-detail-store';
 import { spacing } from '../../ui/theme';
 
 const CARD_GAP = spacing.md;
+/** Pixel rounding changes the content length as cards mount, which must not undo a user's scroll. */
+const LENGTH_TOLERANCE = 2;
 
 interface ClipListProps {
   detail: JobDetail;
@@ -42,6 +44,13 @@ export function ClipList({ detail, pictureSize, isHorizontal = false, header }: 
   // An offset is reachable only once the content has been laid out.
   useEffect(() => scrollToNextClip(false), [contentLength, headerHeight]);
 
+  function updateContentLength(width: number, height: number): void {
+    const length = isHorizontal ? width : height;
+    if (Math.abs(length - contentLength) > LENGTH_TOLERANCE) {
+      setContentLength(length);
+    }
+  }
+
   return (
     <FlatList
       ref={listRef}
@@ -55,9 +64,7 @@ export function ClipList({ detail, pictureSize, isHorizontal = false, header }: 
         length: itemLength,
         offset: firstOffset + index * itemLength,
       })}
-      onContentSizeChange={(width, height) =>
-        setContentLength(Math.round(isHorizontal ? width : height))
-      }
+      onContentSizeChange={updateContentLength}
       ListHeaderComponent={
         header && (
           <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
@@ -86,6 +93,6 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0 },
   rowContent: { paddingLeft: spacing.screen, paddingRight: spacing.screen - CARD_GAP },
   rowItem: { paddingRight: CARD_GAP },
-  columnContent: { paddingHorizontal: spacing.screen },
-  columnItem: { paddingBottom: CARD_GAP },
+  columnContent: { paddingHorizontal: spacing.screen, paddingBottom: CARD_GAP },
+  columnItem: { paddingTop: CARD_GAP },
 });

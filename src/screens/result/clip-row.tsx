@@ -36,6 +36,11 @@ export function ClipRow({ detail, aspectRatio }: { detail: JobDetail; aspectRati
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
   area: { marginHorizontal: -spacing.screen },
 });

@@ -11,6 +11,9 @@ import type { Size } from '../../planner/resolution-tier';
 import { Touchable } from '../../ui/components/touchable';
 import { radius, sizes, spacing, TRANSITION_MS, useColors } from '../../ui/theme';
 
+/** A panorama is cropped to this, so that it stays a touch target. */
+export const MIN_PICTURE_SIDE = sizes.touchTarget + 2 * spacing.sm;
+
 interface OutputPictureProps {
   output: Output;
   size: Size;
@@ -43,6 +46,8 @@ export function OutputPicture({ output, size, label, children }: OutputPicturePr
         transition={TRANSITION_MS}
         style={StyleSheet.absoluteFill}
       />
+      {/* Outlines black bars against the dark background. */}
+      <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.onMedia }]} />
       <View
         style={[styles.icon, !isVideo && styles.corner, { backgroundColor: colors.mediaOverlay }]}
       >
@@ -59,14 +64,15 @@ export function OutputPicture({ output, size, label, children }: OutputPicturePr
 
 const styles = StyleSheet.create({
   picture: {
-    minWidth: sizes.touchTarget + 2 * spacing.sm,
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minWidth: MIN_PICTURE_SIDE,
+    minHeight: MIN_PICTURE_SIDE,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.lg,
     overflow: 'hidden',
   },
+  outline: { borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.lg, opacity: 0.12 },
   icon: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     margin: -spacing.md,
+    marginLeft: -spacing.xl,
   },
 });

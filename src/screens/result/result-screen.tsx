@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { ClipActions } from './clip-actions';
 import { ClipColumn } from './clip-column';
 import { ClipRow } from './clip-row';
+import { useResultHeading } from './result-heading';
 import { sumSizeBytes } from './result-summary';
 import { SingleResult } from './single-result';
 import type { JobDetail } from '../../stores/job-detail-store';
@@ -20,6 +21,8 @@ import { ScreenHeader } from '../shared/screen-header';
 
 export function ResultScreen({ detail, onDelete }: { detail: JobDetail; onDelete: () => void }) {
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const { isInHeaderBar, ...heading } = useResultHeading(detail);
+  const hasHeading = isInHeaderBar && listAvailableOutputs(detail).length > 0;
 
   function confirmDeletion(): void {
     setIsDeleteSheetOpen(false);
@@ -28,7 +31,7 @@ export function ResultScreen({ detail, onDelete }: { detail: JobDetail; onDelete
 
   return (
     <Screen>
-      <ScreenHeader backIcon={X} backLabel={strings.common.close}>
+      <ScreenHeader {...(hasHeading && heading)} backIcon={X} backLabel={strings.common.close}>
         <IconButton
           icon={Trash2}
           label={strings.result.deleteExport}

@@ -1,11 +1,12 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { OutputPicture } from './output-picture';
+import { MIN_PICTURE_SIDE, OutputPicture } from './output-picture';
 import { ResultHeading } from './result-heading';
 import { ResultNotes } from './result-notes';
 import { SaveButton } from './save-buttons';
 import { useOutputSharing } from './use-output-sharing';
+import type { Job } from '../../model/job';
 import type { Output } from '../../model/output';
 import type { JobDetail } from '../../stores/job-detail-store';
 import { Button } from '../../ui/components/button';
@@ -15,24 +16,32 @@ import { spacing } from '../../ui/theme';
 import { fitSize } from '../job/fit-size';
 import { MeasuredArea } from '../job/measured-area';
 import type { Stat } from '../job/stat-row';
-import { StatRow } from '../job/stat-row';
+import { StatList, StatRow } from '../job/stat-row';
 
-const MIN_PORTRAIT_HEIGHT = 240;
-const MIN_LANDSCAPE_HEIGHT = 180;
+const MIN_PICTURE_HEIGHT = 240;
+const TALL_WINDOW_HEIGHT = 800;
 
 export function SingleResult({ detail, output }: { detail: JobDetail; output: Output }) {
   const shareOutputs = useOutputSharing();
-  const minHeight = output.width > output.height ? MIN_LANDSCAPE_HEIGHT : MIN_PORTRAIT_HEIGHT;
+  const windowSize = useWindowDimensions();
+  const maxHeight = (windowSize.width - 2 * spacing.screen) * (output.height / output.width);
+  const minHeight = Math.max(Math.min(MIN_PICTURE_HEIGHT, maxHeight), MIN_PICTURE_SIDE);
   const label = output.kind === 'video' ? strings.result.playVideo : strings.result.viewPhoto;
+  // A landscape picture cannot fill a tall screen, so its figures take the remaining height.
+  const hasSpareHeight = output.width > output.height && windowSize.height >= TALL_WINDOW_HEIGHT;
 
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ResultHeading detail={detail} />
-        <MeasuredArea minHeight={minHeight}>
+        <MeasuredArea minHeight={minHeight} style={hasSpareHeight && styles.fixedArea}>
           {(area) => <OutputPicture output={output} size={fitSize(output, area)} label={label} />}
         </MeasuredArea>
-        <StatRow stats={listStats(output)} />
+        {hasSpareHeight ? (
+          <StatList stats={[...listStats(output), ...listExtraStats(detail.job, output)]} />
+        ) : (
+          <StatRow stats={listStats(output)} />
+        )}
         <ResultNotes detail={detail} />
       </ScrollView>
       <View style={styles.actions}>
@@ -58,8 +67,26 @@ function listStats(output: Output): Stat[] {
   return [size, length, resolution];
 }
 
+function listExtraStats(job: Job, output: Output): Stat[] {
+  const original = {
+    width: job.sourceWidth,
+    height: job.sourceHeight,
+    sizeBytes: job.sourceSizeBytes,
+  };
+  return [
+    { label: strings.result.fileType, value: strings.result.fileTypeNames[output.kind] },
+    { label: strings.result.original, value: strings.result.formatFileDetails(original) },
+  ];
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  fixedArea: { flexGrow: 0 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -72,7 +72,7 @@ export function OutputViewer({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.details}
           >
-            {strings.result.formatOutputDetails(output)}
+            {strings.result.formatFileDetails(output)}
           </Text>
         </View>
         <SaveIconButton outputs={[output]} labels={strings.result.saveLabels} />

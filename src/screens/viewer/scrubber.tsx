@@ -60,7 +60,8 @@ export function Scrubber({
       <GestureDetector gesture={scrubGesture}>
         <View
           accessible
-          role="slider"
+          // iOS maps only this name, not role="slider", to its adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={strings.result.viewer.position}
           aria-valuetext={strings.result.viewer.formatPosition(positionMs, durationMs)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

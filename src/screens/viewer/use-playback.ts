@@ -16,14 +16,19 @@ function seekPlayer(player: VideoPlayer, positionMs: number): void {
   player.currentTime = positionMs / MS_PER_SECOND;
 }
 
+/** The mode speeds up frequent seeks. On Android it also suppresses playback. */
+function setScrubbingMode(player: VideoPlayer, scrubbingModeEnabled: boolean): void {
+  player.scrubbingModeOptions = { scrubbingModeEnabled };
+}
+
 /** Plays `uri` from its start. `onEnd` is called when playback, not scrubbing, reaches the end. */
 export function usePlayback(uri: string, durationMs: number, onEnd: () => void) {
   const player = useVideoPlayer(uri, configurePlayer);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [positionMs, setPositionMs] = useState(0);
-  const scrubRef = useRef<{ wasPlaying: boolean } | null>(null);
-  const isAtEnd = positionMs >= durationMs - TIME_UPDATE_INTERVAL_MS;
+  const scrubRef = useRef<{ wasPlaying: boolean; positionMs: number } | null>(null);
+  const endMs = durationMs - TIME_UPDATE_INTERVAL_MS;
 
   usePauseWhenHidden(player);
   useEffect(() => player.play(), [player]);
@@ -43,6 +48,9 @@ export function usePlayback(uri: string, durationMs: number, onEnd: () => void) 
     const clampedMs = Math.min(Math.max(targetMs, 0), durationMs);
     setPositionMs(clampedMs);
     seekPlayer(player, clampedMs);
+    if (scrubRef.current !== null) {
+      scrubRef.current.positionMs = clampedMs;
+    }
   }
 
   function togglePlayback(): void {
@@ -50,19 +58,21 @@ export function usePlayback(uri: string, durationMs: number, onEnd: () => void) 
       player.pause();
       return;
     }
-    if (isAtEnd) {
+    if (positionMs >= endMs) {
       seekTo(0);
     }
     player.play();
   }
 
   function beginScrub(): void {
-    scrubRef.current = { wasPlaying: isPlaying };
+    scrubRef.current = { wasPlaying: isPlaying, positionMs };
     player.pause();
+    setScrubbingMode(player, true);
   }
 
   function endScrub(): void {
-    if (scrubRef.current?.wasPlaying && !isAtEnd) {
+    setScrubbingMode(player, false);
+    if (scrubRef.current?.wasPlaying && scrubRef.current.positionMs < endMs) {
       player.play();
     }
     scrubRef.current = null;

@@ -19,8 +19,11 @@ export const result = {
   length: 'Length',
   resolution: 'Resolution',
   next: 'Next',
-  formatOutputDetails: (output: Output) =>
-    `${formatFileSize(output.sizeBytes)} · ${formatResolution(output)}`,
+  fileType: 'Format',
+  fileTypeNames: { video: 'MP4', image: 'JPEG' },
+  original: 'Original',
+  formatFileDetails: (file: Pick<Output, 'width' | 'height' | 'sizeBytes'>) =>
+    `${formatFileSize(file.sizeBytes)} · ${formatResolution(file)}`,
   playVideo: 'Play video',
   viewPhoto: 'View photo',
   formatPlayClip: (index: number, durationMs: number) =>
@@ -63,7 +66,7 @@ export const result = {
   whatsappTip: { title: 'WhatsApp may compress again.', message: USE_HD_FOR_VIDEO },
   telegramTip: {
     title: 'In Telegram, choose the top quality.',
-    message: 'A lower quality, or an edit, compresses it again.',
+    message: 'A lower one, or an edit, compresses it.',
   },
   signalTip: {
     title: 'In Signal, send it as it is.',
