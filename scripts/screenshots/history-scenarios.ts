@@ -38,7 +38,7 @@ export const historyScenarios: Scenarios = {
     await app.retryJob(runningJob);
     await app.retryJob(queuedJob);
     await app.openRoute('/history');
-    await app.transcoder.emitProgress(2, 0.34);
+    await app.transcoder.emitProgress(2, 0.35);
     await app.getButton(/Clip 2 of 4/).waitFor();
     await captureScreen('history');
 

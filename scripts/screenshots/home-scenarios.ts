@@ -41,7 +41,7 @@ export const homeScenarios: Scenarios = {
     await app.retryJob(clipsJob);
     await app.retryJob(photoJob);
     await app.openRoute('/');
-    await app.transcoder.emitProgress(2, 0.34);
+    await app.transcoder.emitProgress(2, 0.35);
     await page.getByText('Clip 2 of 4 · 1 more waiting').waitFor();
     await captureScreen('home-running');
 
@@ -88,6 +88,14 @@ export const homeScenarios: Scenarios = {
   },
 
   settings: async ({ app, page, captureScreen }) => {
+    /** A pressed toast stays on screen past its timeout. */
+    async function captureToast(name: string, message: string): Promise<void> {
+      await page.getByText(message).hover();
+      await page.mouse.down();
+      await captureScreen(name);
+      await page.mouse.up();
+    }
+
     await app.seedJob({ mode: 'clips' });
     await app.seedJob({ mode: 'photo' });
     await app.launchApp('/settings');
@@ -100,13 +108,11 @@ export const homeScenarios: Scenarios = {
     await page.getByText(settings.clearHistory).click();
     await captureScreen('settings-clear-all');
     await app.getButton(settings.confirmClear).click();
-    await page.getByText(settings.historyCleared).waitFor();
-    await captureScreen('toast-success');
+    await captureToast('toast-success', settings.historyCleared);
 
     app.host.services.database.executeSql = rejectQuery;
     await page.getByText(common.frameNames.blur).click();
-    await page.getByText(common.actionFailed).waitFor();
-    await captureScreen('toast-error');
+    await captureToast('toast-error', common.actionFailed);
   },
 
   about: async ({ app, page, captureScreen }) => {

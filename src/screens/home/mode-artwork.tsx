@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     aspectRatio: 9 / 16,
     transform: [{ rotate: '-8deg' }],
   },
-  middleClip: { height: '76%', maxWidth: '46%', aspectRatio: 9 / 16 },
+  middleClip: { height: '74%', aspectRatio: 9 / 16 },
   lastClip: {
     position: 'absolute',
     right: '8%',
@@ -156,7 +156,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '8deg' }],
   },
   fullVideo: { width: '82%', height: '58%' },
-  photo: { height: '72%', maxWidth: '78%', aspectRatio: 1 },
+  photo: { width: '74%', maxHeight: '72%', aspectRatio: 1 },
   sourcePhoto: { width: '28%', aspectRatio: 1 },
   photoVideo: { height: '76%', maxWidth: '42%', aspectRatio: 9 / 16 },
   playIcon: { padding: spacing.sm, borderRadius: radius.pill },

@@ -9,7 +9,7 @@ import { strings } from '../../ui/strings';
 import { radius, spacing, useColors } from '../../ui/theme';
 import { useSourcePicker } from '../shared/use-source-picker';
 
-export function ModeCard({ mode }: { mode: Mode }) {
+export function ModeCard({ mode, hasDescription }: { mode: Mode; hasDescription: boolean }) {
   const colors = useColors();
   const { haptics } = useServices();
   const pickSource = useSourcePicker();
@@ -31,9 +31,11 @@ export function ModeCard({ mode }: { mode: Mode }) {
       <ModeArtwork mode={mode} />
       <View style={styles.text}>
         <Text variant="heading">{name}</Text>
-        <Text variant="caption" color="textMuted">
-          {description}
-        </Text>
+        {hasDescription && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

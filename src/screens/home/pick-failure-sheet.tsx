@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { PICK_FAILURE_CONTENT } from './pick-failure-content';
@@ -14,7 +15,7 @@ import { useSourcePicker } from '../shared/use-source-picker';
 
 /** Explains a failed pick and offers the action that fixes it. */
 export function PickFailureSheet() {
-  const { permissions } = useServices();
+  const { haptics, permissions } = useServices();
   const { editor } = useStores();
   const { pick } = useSnapshot(editor.state);
   const isFocused = useIsFocused();
@@ -26,6 +27,13 @@ export function PickFailureSheet() {
   if (pick.status === 'failed' && pick.failure !== lastFailure) {
     setLastFailure(pick.failure);
   }
+
+  useEffect(() => {
+    if (pick.status === 'failed') {
+      haptics.playEffect('error');
+      AccessibilityInfo.announceForAccessibility(PICK_FAILURE_CONTENT[pick.failure].title);
+    }
+  }, [haptics, pick]);
 
   function runRecoveryAction(): void {
     if (pick.status !== 'failed') {

@@ -37,17 +37,24 @@ const toastConfig: ToastConfig = {
 
 /** Renders the toasts, at the top so that they never cover the pinned primary action. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={toastConfig} topOffset={0} />;
 }
 
 function ToastCard({ tone, message, action, isVisible }: ToastContent & { isVisible: boolean }) {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
 
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        {
+          marginTop: insets.top + spacing.xs,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+      ]}
     >
       {tone === 'success' ? (
         <CircleCheck color={colors.accent} size={sizes.icon} />

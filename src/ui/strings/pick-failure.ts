@@ -6,7 +6,7 @@ export const pickFailure = {
   deniedTitle: 'Allow access to the files you pick',
   deniedMessage:
     "Clearpost opens only the files you choose. Turn on access in your phone's settings.",
-  noSpaceTitle: 'Not enough storage to open this file',
+  noSpaceTitle: 'Not enough storage',
   noSpaceMessage: 'Clearpost works on a copy of your file. Free up space, then pick it again.',
   loadFailedTitle: "This file couldn't be loaded",
   loadFailedMessage:

@@ -9,6 +9,7 @@ import { advanceTimers, pressButton, renderApp } from '../render-app';
 let app;
 
 beforeEach(async () => {
+  jest.clearAllMocks();
   app = await launchTestApp();
 });
 
@@ -76,7 +77,7 @@ describe('mode cards', () => {
 describe('failed pick', () => {
   it.each([
     ['denied', 'Allow access to the files you pick'],
-    ['noSpace', 'Not enough storage to open this file'],
+    ['noSpace', 'Not enough storage'],
     ['loadFailed', "This file couldn't be loaded"],
   ])('explains the picker status %s', async (status, expectedTitle) => {
     await pickWithResult({ status });
@@ -99,6 +100,14 @@ describe('failed pick', () => {
     await pickFile(media, cardName);
 
     expect(screen.getByText(expectedLimit, { exact: false })).toBeOnTheScreen();
+  });
+
+  it('announces the failure', async () => {
+    await pickFile(null);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "This file can't be read.",
+    );
   });
 
   it('opens the system settings after a denial', async () => {
@@ -205,8 +214,6 @@ describe('job strip', () => {
   });
 
   it('announces a done job', async () => {
-    AccessibilityInfo.announceForAccessibility.mockClear();
-
     await finishJob();
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['4 clips are ready']]);
