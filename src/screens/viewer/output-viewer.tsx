@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoPage } from './photo-page';
@@ -44,8 +44,16 @@ export function OutputViewer({
   const isFocused = useIsFocused();
   const shareOutputs = useOutputSharing();
   const hasSeveralClips = job.totalSteps > 1;
-  const showPrevious = () => previousOutput && onSelect(previousOutput);
-  const showNext = () => nextOutput && onSelect(nextOutput);
+  const showPrevious = () => showClip(previousOutput);
+  const showNext = () => showClip(nextOutput);
+
+  function showClip(clip: Output | undefined): void {
+    if (clip !== undefined) {
+      const title = strings.result.viewer.formatClipTitle(clip.index, job.totalSteps);
+      AccessibilityInfo.announceForAccessibility(title);
+      onSelect(clip);
+    }
+  }
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.media, paddingTop, paddingBottom }]}>

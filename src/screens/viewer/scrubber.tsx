@@ -47,6 +47,7 @@ export function Scrubber({
     .withTestId('scrub')
     .runOnJS(true)
     .minDistance(0)
+    .hitSlop({ horizontal: THUMB_DIAMETER })
     .onBegin((event) => {
       onScrubBegin();
       seekToTouch(event);

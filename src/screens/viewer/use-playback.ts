@@ -2,8 +2,10 @@ import { useEvent, useEventListener } from 'expo';
 import type { VideoPlayer } from 'expo-video';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
+import { useSnapshot } from 'valtio';
 
 import { MS_PER_SECOND } from '../../model/units';
+import { useStores } from '../../stores/stores-context';
 import { usePauseWhenHidden } from '../shared/use-pause-when-hidden';
 
 const TIME_UPDATE_INTERVAL_MS = 100;
@@ -26,12 +28,19 @@ export function usePlayback(uri: string, durationMs: number, onEnd: () => void) 
   const player = useVideoPlayer(uri, configurePlayer);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { isSharing } = useSnapshot(useStores().share.state);
   const [positionMs, setPositionMs] = useState(0);
   const scrubRef = useRef<{ wasPlaying: boolean; positionMs: number } | null>(null);
   const endMs = durationMs - TIME_UPDATE_INTERVAL_MS;
 
   usePauseWhenHidden(player);
   useEffect(() => player.play(), [player]);
+  // The iOS share sheet covers the video without hiding its screen.
+  useEffect(() => {
+    if (isSharing) {
+      player.pause();
+    }
+  }, [isSharing, player]);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (scrubRef.current === null) {

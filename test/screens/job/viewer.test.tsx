@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openResult, openResultWithoutFiles, runEvent } from './job-driver';
+import { createDeferred } from '../../fakes/deferred';
 import { videoPlayers } from '../../fakes/fake-expo-video';
 import { launchTestApp } from '../../test-app';
 import { pressButton, renderApp } from '../render-app';
@@ -51,6 +52,15 @@ describe('playback', () => {
     const { player } = await openClip(1);
 
     await runEvent(() => router.push('/history'));
+
+    expect(player.playing).toBe(false);
+  });
+
+  it('pauses under the share sheet', async () => {
+    const { player, services } = await openClip(1);
+    services.shareSheet.shareFile.mockReturnValueOnce(createDeferred().promise);
+
+    await pressButton('Share');
 
     expect(player.playing).toBe(false);
   });
