@@ -12,6 +12,16 @@ const STABILITY_INTERVAL_MS = 200;
 /** A spinner or a playing video never becomes stable. */
 const MAX_CAPTURE_COUNT = 6;
 
+/**
+ * Chromium drops the `change` event of a MediaQueryList whose `matches` is read between a theme
+ * switch and the next frame, as any render does. This script reads it from a second list instead.
+ */
+const MATCH_MEDIA_SCRIPT = `{
+  const createList = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(createList(query), 'matches', { get: () => createList(query).matches });
+}`;
+
 interface RunOptions extends CaptureOptions {
   browser: Browser;
   metroUrl: string;
@@ -24,6 +34,7 @@ export async function runScenario(
   { browser, metroUrl, outputDirectory, themes, viewportNames, scale }: RunOptions,
 ): Promise<string[]> {
   const page = await browser.newPage({ deviceScaleFactor: scale, locale: 'en-US' });
+  await page.addInitScript(MATCH_MEDIA_SCRIPT);
   const session = await page.context().newCDPSession(page);
   const app = await AppDriver.start(page, metroUrl);
 
