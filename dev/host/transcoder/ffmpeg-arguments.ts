@@ -7,10 +7,12 @@ import type {
 } from '../../../modules/transcoder/contract';
 import { MS_PER_SECOND } from '../../../src/model/units';
 
-const MAX_RATE_BUFFER_MS = 2000;
-/** Of the output's duration. */
-const MAX_RATE_BUFFER_FRACTION = 0.1;
-const INITIAL_BUFFER_FULLNESS = 0.75;
+/** The part of a short output's bits that its first keyframe may take in advance. */
+const MAX_ADVANCE_FRACTION = 0.025;
+const MAX_ADVANCE_S = 0.5;
+const MIN_RATE_BUFFER_S = 0.5;
+/** A smaller buffer cannot hold the stream headers and a keyframe, which then comes out grey. */
+const MIN_RATE_BUFFER_BITS = 64_000;
 
 /**
  * Opens `path` at the last keyframe up to `seekMs`, which becomes timestamp 0. The frames before
@@ -27,21 +29,28 @@ export function buildVideoEncoderArguments(video: VideoEncoding, durationMs: num
   return [
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-bf', '0', '-r', String(video.frameRate)],
     ...['-g', String(video.frameRate * video.keyframeIntervalS), '-sc_threshold', '0'],
-    ...['-b:v', String(video.bitrateBps)],
-    ...(video.bitrateMode === 'cbr' ? buildRateLimitArguments(video.bitrateBps, durationMs) : []),
+    ...(video.bitrateMode === 'cbr'
+      ? buildCbrArguments(video.bitrateBps, durationMs)
+      : ['-b:v', String(video.bitrateBps)]),
   ];
 }
 
 /**
- * The output exceeds `bitrateBps` by the bits that the rate buffer loses from start to end. x264
- * ends with it about half full, so that is a quarter of the buffer, or 2.5% of a short output.
+ * x264 ends with its rate buffer about half full, so it spends the initial fullness above one half
+ * in advance. The refill rate is lower by that much, which keeps the average within `bitrateBps`.
  */
-function buildRateLimitArguments(bitrateBps: number, durationMs: number): string[] {
-  const bufferMs = Math.min(MAX_RATE_BUFFER_MS, durationMs * MAX_RATE_BUFFER_FRACTION);
-  const bufferBits = Math.round((bitrateBps * bufferMs) / MS_PER_SECOND);
+function buildCbrArguments(bitrateBps: number, durationMs: number): string[] {
+  const durationS = durationMs / MS_PER_SECOND;
+  const advanceBits = bitrateBps * Math.min(MAX_ADVANCE_S, durationS * MAX_ADVANCE_FRACTION);
+  const bufferBits = Math.max(
+    4 * advanceBits,
+    bitrateBps * MIN_RATE_BUFFER_S,
+    MIN_RATE_BUFFER_BITS,
+  );
+  const refillBps = (bitrateBps - advanceBits / durationS).toFixed();
   return [
-    ...['-maxrate', String(bitrateBps), '-bufsize', String(bufferBits)],
-    ...['-rc_init_occupancy', String(Math.round(bufferBits * INITIAL_BUFFER_FULLNESS))],
+    ...['-b:v', refillBps, '-maxrate', refillBps, '-bufsize', bufferBits.toFixed()],
+    ...['-rc_init_occupancy', (bufferBits / 2 + advanceBits).toFixed()],
   ];
 }
 
