@@ -107,7 +107,8 @@ async function runJob(
   signal = new AbortController().signal,
 ): Promise<JobDetail | null> {
   await queue.enqueueJob(job);
-  await Promise.race([queue.waitUntilIdle(), waitForAbort(signal)]);
+  // A derived signal leaves no listener on the caller's, which may outlive many exports.
+  await Promise.race([queue.waitUntilIdle(), waitForAbort(AbortSignal.any([signal]))]);
   if (signal.aborted) {
     await queue.cancelJob(job.id);
     throw signal.reason;

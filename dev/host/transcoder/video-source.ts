@@ -87,7 +87,7 @@ function getDurationMs(streams: FfprobeStream[], { format }: FfprobeReport): num
 }
 
 /** ffprobe reports a counter-clockwise angle from -180 to 180. */
-function getRotationDegrees(video: FfprobeStream): number {
+export function getRotationDegrees(video: FfprobeStream): number {
   const angleDegrees = video.side_data_list.find((sideData) => sideData.rotation)?.rotation ?? 0;
   return (360 - Math.round(angleDegrees / 90) * 90) % 360;
 }
