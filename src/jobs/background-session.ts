@@ -13,7 +13,8 @@ import type { Services } from '../services/services';
 
 /** What the Progress screen may promise about leaving the app. */
 export interface BackgroundCapabilities {
-  canRunInBackground: boolean;
+  /** `null` until the first background task has begun. */
+  canRunInBackground: boolean | null;
   canPostNotifications: boolean;
 }
 

@@ -20,7 +20,7 @@ export class ActiveJobStore {
     progress: null,
     queuedJobIds: [],
     unseenJob: null,
-    canRunInBackground: true,
+    canRunInBackground: null,
     canPostNotifications: true,
   });
 

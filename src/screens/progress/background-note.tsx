@@ -18,6 +18,9 @@ import { useActionRunner } from '../shared/use-action-runner';
 export function BackgroundNote() {
   const { canRunInBackground, canPostNotifications } = useSnapshot(useStores().activeJob.state);
 
+  if (canRunInBackground === null) {
+    return null;
+  }
   if (!canRunInBackground) {
     return (
       <NoteCard

@@ -102,6 +102,17 @@ describe('leaving the app', () => {
     expect(screen.queryByText(/can leave/)).not.toBeOnTheScreen();
   });
 
+  it('is not promised before the system has answered', async () => {
+    const app = await launchTestApp();
+    app.services.backgroundTask.beginTask.mockReturnValue(createDeferred().promise);
+    const jobId = await app.startExport('clips', createVideoInfo());
+
+    await renderApp(app, `/jobs/${jobId}`);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText(/can leave/)).not.toBeOnTheScreen();
+  });
+
   it('offers the system settings when notifications are denied', async () => {
     const { services } = await openWithNotificationsDenied();
 
