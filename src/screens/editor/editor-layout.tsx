@@ -1,6 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { ExportBar } from './export-bar';
@@ -12,7 +13,7 @@ import { planExport } from '../../planner/plan-export';
 import type { EditorSession } from '../../stores/editor-session';
 import { Screen } from '../../ui/components/screen';
 import { strings } from '../../ui/strings';
-import { spacing } from '../../ui/theme';
+import { spacing, useColors } from '../../ui/theme';
 import { ScreenHeader } from '../shared/screen-header';
 
 interface EditorLayoutProps {
@@ -22,6 +23,10 @@ interface EditorLayoutProps {
 }
 
 export function EditorLayout({ session, children }: EditorLayoutProps) {
+  const colors = useColors();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
   const { options } = useOptions(session);
   const { availableBytes } = useSnapshot(session.state);
   const plan = planExport(session.source, options);
@@ -37,6 +42,9 @@ export function EditorLayout({ session, children }: EditorLayoutProps) {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        persistentScrollbar
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
       >
         {missingBytes > 0 && (
@@ -48,6 +56,7 @@ export function EditorLayout({ session, children }: EditorLayoutProps) {
         )}
         {children}
       </ScrollView>
+      <View style={[styles.divider, isScrollable && { backgroundColor: colors.border }]} />
       <ExportBar session={session} summary={summarizeExport(session.source, options, plan)} />
     </Screen>
   );
@@ -58,6 +67,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingTop: spacing.xs,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
+  divider: { height: StyleSheet.hairlineWidth },
 });

@@ -13,7 +13,7 @@ import { getJobHref } from '../shared/navigation';
 import { useActionRunner } from '../shared/use-action-runner';
 
 /** The bar is pinned, so larger text would leave the options no room to scroll in. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 interface ExportBarProps {
   session: EditorSession;
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     marginHorizontal: spacing.screen,
   },
   summary: { flex: 1 },

@@ -8,9 +8,11 @@ export const editor = {
   export: 'Export',
   exportFailed: "The export couldn't start. Try again.",
   targetAppPrefix: 'For',
+  /** These leave room for the title on a narrow phone. */
+  shortTargetAppNames: { ...common.targetAppNames, telegram: 'Telegram' },
   formatTargetApp: (targetApp: TargetApp) => `For ${common.targetAppNames[targetApp]}`,
   formatLowStorage: (missingBytes: number) =>
-    `Not enough storage. Free up ${formatFileSize(missingBytes)} before you export.`,
+    `Not enough storage. Free up ${formatFileSize(missingBytes)} to export.`,
 
   preview: {
     frame: 'Frame',
@@ -48,7 +50,7 @@ export const editor = {
     keepSound: 'Keep sound',
     noSound: 'No sound',
     clipHint: 'Shows this clip in the preview',
-    bestQuality: 'The sharpest picture. Choose a size if you need a smaller file.',
+    bestQuality: 'The sharpest picture, and the largest file.',
     remux: 'Already in the right format. It will be ready in moments, with no quality lost.',
     formatClipName: (clipNumber: number) => `Clip ${clipNumber}`,
     formatClipLabel: (clipNumber: number, timecode: string) => `Clip ${clipNumber}, ${timecode}`,
@@ -58,12 +60,12 @@ export const editor = {
     formatDroppedRemainder: (remainderMs: number) =>
       `The last ${formatDecimal(Math.max(1, Math.floor(remainderMs / 100)) / 10)} s is left out`,
     formatTooManyClips: (maxClipCount: number) =>
-      `One export holds up to ${formatCount(maxClipCount, 'clip')}.`,
+      `Too many clips for one export. The limit is ${maxClipCount}.`,
     formatTooLong: (maxDurationMs: number) =>
-      `One video can be up to ${formatDuration(maxDurationMs)} long.`,
+      `Too long for a single video. The limit is ${formatDuration(maxDurationMs)}.`,
     formatKeepDuration: (durationMs: number) => `Keep ${formatDuration(durationMs)}`,
     formatSizeLimit: (limitMb: SizeLimitMb) =>
-      `The file stays under ${common.formatQuality(limitMb)}. Picture quality adapts to fit.`,
+      `Picture quality adapts to stay under ${common.formatQuality(limitMb)}.`,
     formatResolutionWarning: (maxDurationMs: number, canRaiseLimit: boolean) =>
       canRaiseLimit
         ? `This will look blurry. Trim to ${formatDuration(maxDurationMs)}, or allow a larger file.`

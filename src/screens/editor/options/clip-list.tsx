@@ -1,6 +1,9 @@
 import { Image } from 'expo-image';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import type { TimeRange } from '../../../planner/clip-ranges';
 import { computeOutputRanges } from '../../../planner/plan-export';
 import { useServices } from '../../../services/services-context';
 import { Text } from '../../../ui/components/text';
@@ -14,31 +17,53 @@ import { getDurationMs } from '../trim/timeline';
 import { useOptions } from '../use-options';
 import type { VideoSectionProps } from '../video-section-props';
 
-/** The clips in posting order. Tapping one seeks to its start. */
+const MAX_FONT_SCALE = 1.5;
+/** A card's margins, padding and thumbnail. */
+const CARD_BASE_WIDTH = 66;
+const NAME_PREFIX_WIDTH = 32;
+const DIGIT_WIDTH = 8;
+
+/** The clips in posting order. The list follows the playhead, and tapping a clip seeks to it. */
 export function ClipList({ session, source, playback }: VideoSectionProps) {
   const { haptics } = useServices();
   const clipRanges = computeOutputRanges(useOptions(session).options);
   const currentClipIndex = useCurrentClipIndex(playback, clipRanges);
   const findPreviewUri = usePreviewLookup(session, source);
+  const listRef = useRef<FlatList<TimeRange>>(null);
+  const isMotionReduced = useReducedMotion();
+
+  // A known width lets the list scroll to a card that it has not rendered.
+  const { fontScale } = useWindowDimensions();
+  const nameWidth = NAME_PREFIX_WIDTH + DIGIT_WIDTH * String(clipRanges.length).length;
+  const itemWidth = CARD_BASE_WIDTH + nameWidth * Math.min(fontScale, MAX_FONT_SCALE);
+
+  useEffect(() => {
+    const offset = Math.max(0, currentClipIndex - 1) * itemWidth;
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [currentClipIndex, isMotionReduced, itemWidth]);
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       data={clipRanges}
+      getItemLayout={(_ranges, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
       initialNumToRender={5}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       renderItem={({ item: range, index }) => (
-        <ClipCard
-          clipNumber={index + 1}
-          durationMs={getDurationMs(range)}
-          imageUri={findPreviewUri((range.startMs + range.endMs) / 2)}
-          isCurrent={index === currentClipIndex}
-          onPress={() => {
-            haptics.playEffect('selection');
-            playback.seekTo(range.startMs);
-          }}
-        />
+        <View style={{ width: itemWidth }}>
+          <ClipCard
+            clipNumber={index + 1}
+            durationMs={getDurationMs(range)}
+            imageUri={findPreviewUri((range.startMs + range.endMs) / 2)}
+            isCurrent={index === currentClipIndex}
+            onPress={() => {
+              haptics.playEffect('selection');
+              playback.seekTo(range.startMs);
+            }}
+          />
+        </View>
       )}
       style={styles.list}
       contentContainerStyle={styles.listContent}
@@ -68,10 +93,15 @@ function ClipCard({ clipNumber, durationMs, imageUri, isCurrent, onPress }: Clip
     >
       <Image source={imageUri} cachePolicy="memory" style={styles.thumbnail} />
       <View>
-        <Text variant="caption" weight="semibold" color={isCurrent ? 'accent' : 'text'}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={isCurrent ? 'accent' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {strings.editor.options.formatClipName(clipNumber)}
         </Text>
-        <Text variant="label" color="textMuted" isTabular>
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} isTabular>
           {timecode}
         </Text>
       </View>
@@ -90,7 +120,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginHorizontal: spacing.xs,
     padding: spacing.xs + 2,
-    paddingEnd: spacing.md,
     borderRadius: radius.md,
   },
   thumbnail: { width: 36, height: 44, borderRadius: radius.sm },

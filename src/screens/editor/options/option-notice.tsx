@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../ui/components/button';
 import { Text } from '../../../ui/components/text';
 import type { ColorName } from '../../../ui/theme';
 import { radius, sizes, spacing, useColors } from '../../../ui/theme';
+
+/** The action moves below a message that would be narrower, in points at the default text size. */
+const MIN_MESSAGE_WIDTH = 140;
 
 const TONE_COLORS = {
   neutral: { background: 'surface', icon: 'textMuted', text: 'textMuted' },
@@ -24,19 +27,22 @@ interface OptionNoticeProps {
 export function OptionNotice({ tone, icon: Icon, message, action }: OptionNoticeProps) {
   const colors = useColors();
   const toneColors = TONE_COLORS[tone];
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[toneColors.background] }]}>
-      <Icon color={colors[toneColors.icon]} size={sizes.icon} />
-      <Text variant="caption" color={toneColors.text} aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon color={colors[toneColors.icon]} size={sizes.icon} />
+        <Text variant="caption" color={toneColors.text} aria-live="polite" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Button
           {...action}
           variant="secondary"
           isCompact
-          style={[styles.action, { backgroundColor: colors.surface }]}
+          style={{ backgroundColor: colors.surface }}
         />
       )}
     </View>
@@ -47,12 +53,21 @@ const styles = StyleSheet.create({
   notice: {
     minHeight: sizes.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
   },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   message: { flex: 1 },
-  action: { maxWidth: '40%' },
 });

@@ -61,7 +61,6 @@ function QualityNotice({ session, source }: QualityOptionsProps) {
     );
   }
 
-  // A remux keeps the source's resolution whatever the size limit, so it precedes the warning.
   if (canRemux(source, options)) {
     return <OptionNotice tone="success" icon={Zap} message={text.remux} />;
   }

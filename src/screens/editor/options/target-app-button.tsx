@@ -11,7 +11,7 @@ import { TargetAppSheet } from '../../shared/target-app-sheet';
 import { useOptions } from '../use-options';
 
 const HEIGHT = 36;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 /** The "For" control and its sheet. */
 export function TargetAppButton({ session }: { session: EditorSession }) {
@@ -32,7 +32,7 @@ export function TargetAppButton({ session }: { session: EditorSession }) {
           {strings.editor.targetAppPrefix}
         </Text>
         <Text variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {strings.common.targetAppNames[targetApp]}
+          {strings.editor.shortTargetAppNames[targetApp]}
         </Text>
         <ChevronDown color={colors.text} size={sizes.iconSmall} />
       </Touchable>

@@ -49,6 +49,14 @@ export class PlaybackController {
     };
   }
 
+  togglePlayback(): void {
+    if (this.state.isPlaying) {
+      this.pausePlayback();
+    } else {
+      this.startPlayback();
+    }
+  }
+
   startPlayback(): void {
     if (this.state.positionMs >= this.options.trimEndMs) {
       this.seekTo(this.options.trimStartMs);

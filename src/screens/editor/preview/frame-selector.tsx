@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { FramedPicture } from './framed-picture';
+import type { Frame } from '../../../model/export-options';
 import { FRAMES } from '../../../model/export-options';
 import { CANVAS_ASPECT_RATIO } from '../../../planner/resolution-tier';
 import type { EditorSession } from '../../../stores/editor-session';
@@ -33,13 +34,31 @@ export function FrameSelector({ session, imageUri, direction, height }: FrameSel
   const { fontScale } = useWindowDimensions();
 
   const rowCount = direction === 'column' ? FRAMES.length : 1;
-  const choiceHeight = (height - (rowCount - 1) * spacing.xs) / rowCount;
+  const choiceHeight = (height - (rowCount - 1) * spacing.sm) / rowCount;
   const labelHeight = typography.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const pictureHeight = clamp(
     choiceHeight - labelHeight - RING_WIDTH - RING_EXTENT,
     0,
     MAX_PICTURE_WIDTH / CANVAS_ASPECT_RATIO,
   );
+
+  function renderPicture(frame: Frame) {
+    const pictureProps = { session, frame, imageUri };
+    if (frame !== 'original' || direction === 'row') {
+      const maxSize = { width: MAX_PICTURE_WIDTH, height: pictureHeight };
+      return <FramedPicture {...pictureProps} maxSize={maxSize} borderRadius={radius.sm} />;
+    }
+
+    // Without the outline, a landscape picture's label would be nearer to the next choice.
+    const width = pictureHeight * CANVAS_ASPECT_RATIO;
+    const maxSize = { width: Math.max(0, width - RING_EXTENT), height: pictureHeight };
+    const borderColor = options.frame === 'original' ? 'transparent' : colors.textMuted;
+    return (
+      <View style={[styles.outline, { width, height: pictureHeight, borderColor }]}>
+        <FramedPicture {...pictureProps} maxSize={maxSize} borderRadius={radius.sm / 2} />
+      </View>
+    );
+  }
 
   return (
     <View
@@ -60,13 +79,7 @@ export function FrameSelector({ session, imageUri, direction, height }: FrameSel
           >
             <View style={[styles.pictureSlot, { height: pictureHeight + RING_EXTENT }]}>
               <View style={[styles.ring, isSelected && { borderColor: colors.text }]}>
-                <FramedPicture
-                  session={session}
-                  frame={frame}
-                  imageUri={imageUri}
-                  maxSize={{ width: MAX_PICTURE_WIDTH, height: pictureHeight }}
-                  borderRadius={radius.sm}
-                />
+                {renderPicture(frame)}
               </View>
             </View>
             <Text
@@ -89,6 +102,13 @@ const styles = StyleSheet.create({
   column: { justifyContent: 'space-between' },
   choice: { width: FRAME_CHOICE_WIDTH, alignItems: 'center', gap: RING_WIDTH },
   pictureSlot: { justifyContent: 'center' },
+  outline: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.sm,
+  },
   ring: {
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,

@@ -65,7 +65,7 @@ export function FramedPicture({
         />
         {video}
       </View>
-      <View style={[styles.outline, { borderRadius, borderColor: colors.border }]} />
+      <View style={[styles.outline, { borderRadius, borderColor: colors.onMedia }]} />
       {children}
     </View>
   );
@@ -74,5 +74,6 @@ export function FramedPicture({
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden', pointerEvents: 'none' },
   content: { position: 'absolute' },
-  outline: { position: 'absolute', inset: 0, borderWidth: StyleSheet.hairlineWidth },
+  // Separates black bars from a dark background.
+  outline: { position: 'absolute', inset: 0, borderWidth: 1, opacity: 0.16 },
 });

@@ -3,7 +3,7 @@ import type { VideoPlayer } from 'expo-video';
 import { VideoView } from 'expo-video';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { FramedPicture } from './framed-picture';
@@ -15,12 +15,12 @@ import type { Size } from '../../../planner/resolution-tier';
 import { IconButton } from '../../../ui/components/icon-button';
 import { MediaBadge } from '../../../ui/components/media-badge';
 import { SegmentBar } from '../../../ui/components/segment-bar';
-import { formatDuration } from '../../../ui/formatters';
 import { strings } from '../../../ui/strings';
 import { radius, spacing } from '../../../ui/theme';
 import type { PlaybackController } from '../playback/playback-controller';
 import { useCurrentClipIndex } from '../playback/use-current-clip-index';
 import { usePositionSelector } from '../playback/use-playback';
+import { formatPosition } from '../trim/timecode';
 import { useOptions } from '../use-options';
 import type { VideoSectionProps } from '../video-section-props';
 
@@ -37,11 +37,18 @@ export function VideoPreview({ session, source, playback, player, maxSize }: Vid
   const imageUri = usePositionSelector(playback, usePreviewLookup(session, source));
   const clipRanges = computeOutputRanges(options);
   const clipIndex = useCurrentClipIndex(playback, clipRanges);
-  // The controls keep their position on the 9:16 canvas in every frame.
-  const { canvasWidth, canvasHeight } = computePreviewLayout(source, 'bars', maxSize);
+  const { canvasWidth, canvasHeight } = computePreviewLayout(source, options.frame, maxSize);
 
+  // The whole area plays and pauses, so the touch target is the same in every frame.
   return (
-    <>
+    <Pressable
+      testID="video-preview"
+      accessible={false}
+      tabIndex={-1}
+      disabled={!canPlay}
+      onPress={() => playback.togglePlayback()}
+      style={[styles.preview, maxSize]}
+    >
       <FramedPicture
         session={session}
         frame={options.frame}
@@ -79,13 +86,13 @@ export function VideoPreview({ session, source, playback, player, maxSize }: Vid
           )}
         </View>
       </View>
-    </>
+    </Pressable>
   );
 }
 
 function PlayerControls({ playback }: { playback: PlaybackController }) {
   const { isPlaying } = useSnapshot(playback.state);
-  const positionText = usePositionSelector(playback, formatDuration);
+  const positionText = usePositionSelector(playback, formatPosition);
 
   return (
     <>
@@ -94,7 +101,7 @@ function PlayerControls({ playback }: { playback: PlaybackController }) {
         icon={isPlaying ? Pause : Play}
         label={isPlaying ? strings.editor.preview.pause : strings.editor.preview.play}
         isFilled
-        onPress={() => (isPlaying ? playback.pausePlayback() : playback.startPlayback())}
+        onPress={() => playback.togglePlayback()}
       />
       <MediaBadge label={positionText} />
     </>
@@ -102,9 +109,11 @@ function PlayerControls({ playback }: { playback: PlaybackController }) {
 }
 
 const styles = StyleSheet.create({
+  preview: { alignItems: 'center', justifyContent: 'center' },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  overlay: { position: 'absolute', padding: spacing.sm },
-  conversionBadge: { alignSelf: 'center', marginTop: spacing.sm },
+  // The minimum size holds the controls of a very narrow or very wide picture.
+  overlay: { position: 'absolute', minWidth: 128, minHeight: 104, padding: spacing.sm },
+  conversionBadge: { alignSelf: 'center', marginTop: spacing.sm, marginHorizontal: -spacing.xs },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,12 +3,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { formatTimecode } from './timecode';
+import { formatPosition, formatTimecode } from './timecode';
 import type { Marker, TrimEdge } from './timeline';
 import { HANDLE_WIDTH } from './timeline';
 import type { MarkerFractions } from './use-marker-fractions';
 import { TRACK_INSET } from './use-track-gesture';
-import { formatDuration } from '../../../ui/formatters';
 import { strings } from '../../../ui/strings';
 import { radius, spacing, useColors } from '../../../ui/theme';
 import type { PlaybackController } from '../playback/playback-controller';
@@ -53,7 +52,7 @@ interface PlayheadProps extends MarkerProps {
 
 export function Playhead({ playback, onStep, ...sliderProps }: PlayheadProps) {
   const colors = useColors();
-  const valueText = usePositionSelector(playback, formatDuration);
+  const valueText = usePositionSelector(playback, formatPosition);
 
   return (
     <MarkerSlider

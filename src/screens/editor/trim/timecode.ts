@@ -25,6 +25,11 @@ export function formatTimecode(timeMs: number): string {
   return `${formatDuration(roundedMs - fractionMs)}${fractionText}`;
 }
 
+/** Formats the whole seconds that have played, so that it never exceeds the end's timecode. */
+export function formatPosition(positionMs: number): string {
+  return formatDuration(positionMs - (positionMs % MS_PER_SECOND));
+}
+
 /** Returns the inputs that a time within `limits` needs. */
 export function getFieldNames(limits: TimeRange): (keyof TimeFields)[] {
   const needsHours = roundTimeMs(limits.endMs) >= MS_PER_HOUR;
