@@ -7,18 +7,38 @@ import { createEventEmitter } from '../../dev/event-emitter';
 export const videoPlayers = [];
 
 function createVideoPlayer(source) {
+  let currentTimeS = 0;
+  let isReleased = false;
+
   const player = {
-    ...createEventEmitter(),
     source,
     status: 'readyToPlay',
     playing: false,
-    currentTime: 0,
+    muted: false,
+    /** The target of each seek, in seconds. */
+    seekTimes: [],
+    get currentTime() {
+      return currentTimeS;
+    },
+    set currentTime(timeS) {
+      assertNotReleased();
+      currentTimeS = timeS;
+      player.seekTimes.push(timeS);
+    },
     play: () => setIsPlaying(true),
     pause: () => setIsPlaying(false),
     /** Imitates playback reaching `currentTime`, in seconds. */
     advanceTo(currentTime) {
-      player.currentTime = currentTime;
+      currentTimeS = currentTime;
       player.emit('timeUpdate', { currentTime });
+    },
+    /** Imitates playback reaching the end of the file. */
+    playToEnd() {
+      setIsPlaying(false);
+      player.emit('playToEnd');
+    },
+    release() {
+      isReleased = true;
     },
     setStatus(status) {
       player.status = status;
@@ -26,14 +46,21 @@ function createVideoPlayer(source) {
     },
   };
 
+  function assertNotReleased() {
+    if (isReleased) {
+      throw new Error(`player of source (${source}) is released`);
+    }
+  }
+
   function setIsPlaying(isPlaying) {
+    assertNotReleased();
     if (player.playing !== isPlaying) {
       player.playing = isPlaying;
       player.emit('playingChange', { isPlaying });
     }
   }
 
-  return player;
+  return Object.assign(player, createEventEmitter());
 }
 
 export function useVideoPlayer(source, configurePlayer) {
@@ -46,6 +73,7 @@ export function useVideoPlayer(source, configurePlayer) {
   useEffect(() => {
     videoPlayers.push(player);
     return () => {
+      player.release();
       videoPlayers.splice(videoPlayers.indexOf(player), 1);
     };
   }, [player]);
