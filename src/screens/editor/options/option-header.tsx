@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../ui/components/text';
 import { sizes, spacing } from '../../../ui/theme';
+
+/** `children` move above text that would be narrower, in points at the default text size. */
+const MIN_TEXT_WIDTH = 110;
 
 interface OptionHeaderProps {
   title: string;
@@ -13,9 +16,11 @@ interface OptionHeaderProps {
 }
 
 export function OptionHeader({ title, hints = [], children }: OptionHeaderProps) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="caption" weight="medium" color="textMuted">
           {title}
         </Text>
@@ -34,11 +39,13 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     // The row's own height separates it from the section above.
     marginTop: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
