@@ -77,7 +77,11 @@ export function createFfmpegTranscoder(): Transcoder {
 }
 
 /** Leaves no output file when the step fails or is cancelled. */
-async function runStep(source: MediaSource, step: TranscodeStep, context: StepContext) {
+async function runStep(
+  source: MediaSource,
+  step: TranscodeStep,
+  context: StepContext,
+): Promise<void> {
   try {
     await writeOutput(source, step, context);
     context.signal.throwIfAborted();
@@ -88,7 +92,11 @@ async function runStep(source: MediaSource, step: TranscodeStep, context: StepCo
   }
 }
 
-async function writeOutput(source: MediaSource, step: TranscodeStep, context: StepContext) {
+async function writeOutput(
+  source: MediaSource,
+  step: TranscodeStep,
+  context: StepContext,
+): Promise<void> {
   if (source.kind === 'video' && step.kind === 'video') {
     await encodeVideo(source, step, context);
   } else if (source.kind === 'video' && step.kind === 'remux') {

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { runFfprobe } from './ffmpeg-process';
 
-/** Excludes FFmpeg's image and playlist formats, which would pass a text file off as a video. */
-const CONTAINER_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,ogg';
+/** Containers with a keyframe index. FFmpeg would also read some images and text files as video. */
+const CONTAINER_FORMATS = 'mov,matroska,avi';
 
 const decimalSchema = v.pipe(v.string(), v.transform(Number));
 
