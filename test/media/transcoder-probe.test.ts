@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { copyFile, stat } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
 import { generateColorBars, generateHdrBars } from './support/color-bars';
@@ -74,6 +74,15 @@ it('reports no bitrate for Matroska, which states none', async () => {
   const source = await generateVideo({ fileName: 'source.mkv' });
 
   expect(await probeMedia(source)).toMatchObject({ durationMs: 2000, bitrateBps: null });
+});
+
+it('describes the new content of an overwritten file', async () => {
+  const source = await generateVideo({ durationS: 2 });
+  await probeMedia(source);
+
+  await copyFile(await generateVideo({ durationS: 1 }), source);
+
+  expect(await probeMedia(source)).toMatchObject({ durationMs: 1000 });
 });
 
 it('rejects a missing file with source_missing', async () => {
