@@ -163,3 +163,26 @@ it('starts no queued job during Clear all history', async () => {
 
   expect(app.services.transcoder.startedJobs).toHaveLength(1);
 });
+
+it('cancels a job whose failure could not be written to the database', async () => {
+  const { database, transcoder } = app.services;
+  const jobId = await app.startPausedExport('full', createVideoInfo());
+  jest.spyOn(database, 'executeSql').mockRejectedValueOnce(new Error('disk is full'));
+  await transcoder.failJob('no_space');
+  await app.stores.queue.waitUntilIdle();
+
+  await app.stores.queue.cancelJob(jobId);
+
+  expect((await app.loadJob(jobId)).job.status).toBe('cancelled');
+});
+
+it('cancels a job that Retry is still queuing', async () => {
+  const { queue } = app.stores;
+  const jobId = await app.startPausedExport('full', createVideoInfo());
+  await app.services.transcoder.failJob('encode_failed');
+  await queue.waitUntilIdle();
+
+  await Promise.all([queue.retryJob(jobId), queue.cancelJob(jobId)]);
+
+  expect((await app.waitForJob(jobId)).job.status).toBe('cancelled');
+});

@@ -143,3 +143,11 @@ describe('a failed job', () => {
     expect(startJob).toHaveBeenCalledTimes(1);
   });
 });
+
+it('exports a job although History fails to reload as it is queued', async () => {
+  jest.spyOn(app.stores.history, 'reloadEntry').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  const { job } = await app.runExport('photo', createImageInfo());
+
+  expect(job.status).toBe('done');
+});

@@ -5,6 +5,7 @@ import { JobCleanup } from './job-cleanup';
 import { JobRunner } from './job-runner';
 import type { JobRepository } from '../database/job-repository';
 import type { Job } from '../model/job';
+import { isJobPending } from '../model/job';
 import type { JobProgress } from '../model/job-progress';
 import type { Services } from '../services/services';
 
@@ -57,17 +58,22 @@ export class JobQueue {
 
   /** Cancels the job if it is pending, and keeps its source. Resolves with its final state. */
   async stopJob(jobId: string, reason: StopReason = 'cancelled'): Promise<Job | null> {
-    const queuedJob = this.queuedJobs.find((job) => job.id === jobId);
-    if (queuedJob !== undefined) {
-      this.queuedJobs = this.queuedJobs.filter((job) => job !== queuedJob);
-      await this.cleanup.recordStop(queuedJob, reason);
-      return this.publishJob(jobId);
-    }
+    this.queuedJobs = this.queuedJobs.filter((job) => job.id !== jobId);
     if (this.activeRun?.jobId === jobId) {
       this.activeRun.runner.requestStop(reason);
       await this.activeRun.completion;
     }
-    return this.jobs.findJob(jobId);
+    const job = await this.jobs.findJob(jobId);
+    if (job === null || !isJobPending(job)) {
+      return job;
+    }
+    // A Retry scheduled the job during the query.
+    if (this.listScheduledJobIds().includes(jobId)) {
+      return this.stopJob(jobId, reason);
+    }
+    // No runner will end the job: it was queued, or its runner could not write the final status.
+    await this.cleanup.recordStop(job, reason);
+    return this.publishJob(jobId);
   }
 
   async cancelJob(jobId: string): Promise<void> {
@@ -98,7 +104,8 @@ export class JobQueue {
     this.queuedJobs.push(job);
     // Chained, so that a new background task begins only after the previous one has ended.
     this.idlePromise = this.idlePromise.then(() => this.runQueuedJobs()).catch(this.logQueueError);
-    await this.observer.onJobChange(job.id, job);
+    // The job runs regardless. After a rejection, the editor would keep its source and delete it.
+    await this.observer.onJobChange(job.id, job).catch(this.logQueueError);
   }
 
   private async runQueuedJobs(): Promise<void> {
@@ -132,11 +139,12 @@ export class JobQueue {
   }
 
   private async stopAllJobs(reason: StopReason): Promise<void> {
-    const jobIds = this.queuedJobs.map((job) => job.id);
-    if (this.activeRun !== null) {
-      jobIds.push(this.activeRun.jobId);
-    }
-    await Promise.all(jobIds.map((jobId) => this.stopJob(jobId, reason)));
+    await Promise.all(this.listScheduledJobIds().map((jobId) => this.stopJob(jobId, reason)));
+  }
+
+  private listScheduledJobIds(): string[] {
+    const queuedJobIds = this.queuedJobs.map((job) => job.id);
+    return this.activeRun === null ? queuedJobIds : [...queuedJobIds, this.activeRun.jobId];
   }
 
   private async publishJob(jobId: string): Promise<Job | null> {
