@@ -84,6 +84,15 @@ describe('reopenJob', () => {
     ]);
   });
 
+  it('deletes the source of a cancelled job that cannot be reopened', async () => {
+    const jobId = await app.startPausedExport('clips', createVideoInfo());
+    jest.spyOn(app.services.transcoder, 'probeMedia').mockRejectedValueOnce(new Error('I/O error'));
+
+    await Promise.allSettled([editor.reopenJob(jobId)]);
+
+    expect(fileStorage.listFilePaths()).toEqual(['jobs/id-0001/thumbnail.jpg']);
+  });
+
   it('opens no editor for a job that is done', async () => {
     const { job } = await app.runExport('photo', createImageInfo());
 

@@ -2,7 +2,7 @@ import { proxy } from 'valtio';
 
 import { EditorSession } from './editor-session';
 import type { SettingsStore } from './settings-store';
-import type { Draft } from '../jobs/draft';
+import type { Draft, ImportedSource } from '../jobs/draft';
 import { getJobOptions } from '../jobs/draft';
 import { importSource, SourceLimitError } from '../jobs/import-source';
 import type { JobQueue } from '../jobs/job-queue';
@@ -10,6 +10,7 @@ import { reclaimSource } from '../jobs/reclaim-source';
 import { getErrorCode } from '../model/export-error';
 import type { Mode } from '../model/export-options';
 import { getSourceKind } from '../model/export-options';
+import type { Job } from '../model/job';
 import { createDefaultOptions } from '../model/settings';
 import type { SourceViolation } from '../planner/input-limits';
 import type { Services } from '../services/services';
@@ -91,8 +92,7 @@ export class EditorStore {
       if (job === null || job.status === 'done') {
         return null;
       }
-      const reclaimed = await reclaimSource(this.services, job);
-      await (job.status === 'failed' ? this.queue.deleteJob(jobId) : this.queue.cancelJob(jobId));
+      const reclaimed = await this.reclaimJobSource(job);
       return this.openSession({ ...reclaimed, options: getJobOptions(job) });
     } finally {
       this.state.isReopening = false;
@@ -104,6 +104,16 @@ export class EditorStore {
     const session = this.findSession(sessionId);
     this.sessionsById.delete(sessionId);
     await session?.deleteFiles();
+  }
+
+  /** After a rejection, a failed job still has its source for Retry, and a cancelled one has not. */
+  private async reclaimJobSource(job: Job): Promise<ImportedSource> {
+    if (job.status === 'cancelled') {
+      return reclaimSource(this.services, job).finally(() => this.queue.cancelJob(job.id));
+    }
+    const reclaimed = await reclaimSource(this.services, job);
+    await this.queue.deleteJob(job.id);
+    return reclaimed;
   }
 
   private openSession(draft: Draft): EditorSession {
