@@ -89,5 +89,6 @@ export interface Haptics {
 
 export interface AppState {
   isInForeground(): boolean;
+  /** Calls `listener` only when the result of `isInForeground` changes. */
   addChangeListener(listener: () => void): Subscription;
 }

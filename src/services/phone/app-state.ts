@@ -2,8 +2,20 @@ import { AppState as NativeAppState } from 'react-native';
 
 import type { AppState } from '../services';
 
+/** iOS reports `inactive` under a system prompt, and on its way to the background. */
+function isInForeground(): boolean {
+  return NativeAppState.currentState !== 'background';
+}
+
 export const appState: AppState = {
-  // `inactive` is still the foreground: iOS reports it under a system prompt.
-  isInForeground: () => NativeAppState.currentState !== 'background',
-  addChangeListener: (listener) => NativeAppState.addEventListener('change', listener),
+  isInForeground,
+  addChangeListener(listener) {
+    let wasInForeground = isInForeground();
+    return NativeAppState.addEventListener('change', () => {
+      if (isInForeground() !== wasInForeground) {
+        wasInForeground = isInForeground();
+        listener();
+      }
+    });
+  },
 };
