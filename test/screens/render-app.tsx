@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { act, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '../../src/services/services-context';
@@ -28,4 +28,22 @@ export async function pressButton(name) {
   await userEvent.press(screen.getByRole('button', { name }));
   await advanceTimers(0);
   await advanceTimers(TRANSITION_MS);
+}
+
+/** Starts `action`, then renders its effects and the transition that follows. */
+export async function runAndRender(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTimers(0);
+  await advanceTimers(2 * TRANSITION_MS);
+}
+
+/** Presses twice before the first press has had any asynchronous effect. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  await runAndRender(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }

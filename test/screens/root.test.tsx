@@ -13,6 +13,14 @@ async function renderAfterDatabaseFailure() {
   await renderApp({ services, stores });
 }
 
+it('offers no action until launch recovery has finished', async () => {
+  const services = createFakeServices();
+
+  await renderApp({ services, stores: createStores(services) });
+
+  expect(screen.queryAllByRole('button')).toEqual([]);
+});
+
 describe('database failure at launch', () => {
   it('says that the app cannot start', async () => {
     await renderAfterDatabaseFailure();

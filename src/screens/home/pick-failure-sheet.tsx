@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -18,7 +17,6 @@ export function PickFailureSheet() {
   const { haptics, permissions } = useServices();
   const { editor } = useStores();
   const { pick } = useSnapshot(editor.state);
-  const isFocused = useIsFocused();
   const pickSource = useSourcePicker();
   const runAction = useActionRunner();
 
@@ -55,7 +53,7 @@ export function PickFailureSheet() {
   return (
     <MessageSheet
       isInline
-      isOpen={isFocused && pick.status === 'failed'}
+      isOpen={pick.status === 'failed'}
       onClose={() => editor.resetPick()}
       illustration={<SheetIcon icon={icon} tone="warning" />}
       title={title}

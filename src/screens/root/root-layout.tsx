@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
+import type { ReactElement } from 'react';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -38,14 +39,18 @@ export function RootLayout() {
     void SystemUI.setBackgroundColorAsync(colors.background);
   }, [colors.background]);
 
-  if (isLoading) {
-    return null;
+  function renderScreen({ children }: { children: ReactElement }): ReactElement {
+    if (isLoading) {
+      return <></>;
+    }
+    return status === 'failed' ? <LaunchFailureScreen /> : children;
   }
 
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar />
-      {status === 'failed' ? <LaunchFailureScreen /> : <RootStack />}
+      {/* Always mounted, because Expo Router drops a link that arrives before its navigator. */}
+      <RootStack screenLayout={renderScreen} />
       <ToastHost />
     </GestureHandlerRootView>
   );

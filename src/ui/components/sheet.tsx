@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
@@ -16,18 +17,20 @@ export interface SheetProps extends SheetPanelProps {
 }
 
 export function Sheet({ isOpen, onClose, isInline = false, children }: SheetProps) {
-  const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) {
+  // A Modal would stay above a screen that a notification opens.
+  const isShown = useIsFocused() && isOpen;
+  const [isMounted, setIsMounted] = useState(isShown);
+  if (isShown && !isMounted) {
     setIsMounted(true);
   }
 
   useEffect(() => {
-    const timer = isOpen ? undefined : setTimeout(() => setIsMounted(false), TRANSITION_MS);
+    const timer = isShown ? undefined : setTimeout(() => setIsMounted(false), TRANSITION_MS);
     return () => clearTimeout(timer);
-  }, [isOpen]);
+  }, [isShown]);
 
   const panel = (
-    <SheetPanel isOpen={isOpen} onClose={onClose}>
+    <SheetPanel isOpen={isShown} onClose={onClose}>
       {children}
     </SheetPanel>
   );
