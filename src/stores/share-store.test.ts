@@ -20,7 +20,7 @@ it('keeps the next clip when the app is killed under the share sheet', async () 
     sheetOpening.resolve();
     return createDeferred().promise;
   });
-  void share.shareOutput(job, outputs[0]);
+  void share.shareOutput(outputs[0]);
   await sheetOpening.promise;
 
   const relaunchedApp = await app.relaunchApp();
@@ -29,7 +29,7 @@ it('keeps the next clip when the app is killed under the share sheet', async () 
 });
 
 it('does not advance when another clip is shared', async () => {
-  await share.shareOutput(job, outputs[2]);
+  await share.shareOutput(outputs[2]);
 
   expect((await app.loadJob(job.id)).job.nextOutputIndex).toBe(1);
 });
@@ -37,13 +37,13 @@ it('does not advance when another clip is shared', async () => {
 it('does not advance when the share sheet fails to open', async () => {
   shareSheet.shareFile.mockRejectedValue(new Error('no activity'));
 
-  await expect(share.shareOutput(job, outputs[0])).rejects.toThrow('no activity');
+  await expect(share.shareOutput(outputs[0])).rejects.toThrow('no activity');
 
   expect((await app.loadJob(job.id)).job.nextOutputIndex).toBe(1);
 });
 
 it('opens one share sheet after a double tap', async () => {
-  await Promise.all([share.shareOutput(job, outputs[0]), share.shareOutput(job, outputs[0])]);
+  await Promise.all([share.shareOutput(outputs[0]), share.shareOutput(outputs[0])]);
 
   expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
 });

@@ -1,9 +1,9 @@
 import { proxy } from 'valtio';
 
 import type { JobDetailStore } from './job-detail-store';
+import { findNextOutput } from './job-detail-store';
 import type { JobRepository } from '../database/job-repository';
 import type { MediaKind } from '../model/export-options';
-import type { Job } from '../model/job';
 import type { Output } from '../model/output';
 import type { ShareSheet } from '../services/services';
 
@@ -23,11 +23,16 @@ export class ShareStore {
   ) {}
 
   /** Sharing the job's next output advances `nextOutputIndex`. Sharing any other leaves it. */
-  shareOutput(job: Job, output: Output): Promise<void> {
+  shareOutput(output: Output): Promise<void> {
     return this.runUnlessSharing(async () => {
-      const isNextOutput = output.index === job.nextOutputIndex;
+      const detail = this.jobDetails.state.detailsById[output.jobId];
+      // A toast's action can outlive a deleted job.
+      if (!detail) {
+        return;
+      }
+      const { job } = detail;
       // Saved first, because the system may kill this app while the receiving one is open.
-      if (isNextOutput) {
+      if (output.id === findNextOutput(detail)?.id) {
         await this.setNextOutputIndex(job.id, output.index + 1);
       }
       try {
