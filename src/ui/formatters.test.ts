@@ -47,21 +47,21 @@ describe('formatDuration', () => {
 
 describe('formatFileSize', () => {
   it.each([
-    [0, '0 KB'],
-    [1, '1 KB'],
-    [512_000, '500 KB'],
-    [1_048_575, '1 MB'],
-    [16_148_070, '15.4 MB'],
-    [16_777_216, '16 MB'],
-    [193_300_000, '184 MB'],
-    [1_048_576_000, '1 GB'],
-    [1_610_612_736, '1.5 GB'],
+    [0, '0\u{A0}KB'],
+    [1, '1\u{A0}KB'],
+    [512_000, '500\u{A0}KB'],
+    [1_048_575, '1\u{A0}MB'],
+    [16_148_070, '15.4\u{A0}MB'],
+    [16_777_216, '16\u{A0}MB'],
+    [193_300_000, '184\u{A0}MB'],
+    [1_048_576_000, '1\u{A0}GB'],
+    [1_610_612_736, '1.5\u{A0}GB'],
   ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(english.formatFileSize(sizeBytes)).toBe(expected);
   });
 
   it("uses the locale's decimal separator", () => {
-    expect(german.formatFileSize(16_148_070)).toBe('15,4 MB');
+    expect(german.formatFileSize(16_148_070)).toBe('15,4\u{A0}MB');
   });
 });
 

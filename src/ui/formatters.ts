@@ -1,5 +1,7 @@
 import { BYTES_PER_MB, MS_PER_SECOND } from '../model/units';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 // An undefined locale is the phone's. The formatters are shared because they are slow to create.
 const integerFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
 const decimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
@@ -33,15 +35,15 @@ export function formatDuration(durationMs: number): string {
 export function formatFileSize(sizeBytes: number): string {
   const sizeMb = sizeBytes / BYTES_PER_MB;
   if (sizeMb >= 999.5) {
-    return `${formatDecimal(sizeMb / 1024)} GB`;
+    return `${formatDecimal(sizeMb / 1024)}${NO_BREAK_SPACE}GB`;
   }
   if (sizeMb >= 100) {
-    return `${formatInteger(sizeMb)} MB`;
+    return `${formatInteger(sizeMb)}${NO_BREAK_SPACE}MB`;
   }
   if (sizeMb >= 0.95) {
-    return `${formatDecimal(sizeMb)} MB`;
+    return `${formatDecimal(sizeMb)}${NO_BREAK_SPACE}MB`;
   }
-  return `${formatInteger(Math.ceil(sizeMb * 1024))} KB`;
+  return `${formatInteger(Math.ceil(sizeMb * 1024))}${NO_BREAK_SPACE}KB`;
 }
 
 export function formatResolution(size: { width: number; height: number }): string {

@@ -7,7 +7,7 @@ import { Touchable } from './touchable';
 
 /** More segments than this use the smaller type, to fit a narrow phone. */
 const MAX_BODY_SEGMENT_COUNT = 3;
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALES = { body: 1.5, caption: 1.25 };
 
 export interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
@@ -30,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   trackColor = 'surface',
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const textVariant = values.length > MAX_BODY_SEGMENT_COUNT ? 'caption' : 'body';
 
   return (
     <View
@@ -56,10 +57,10 @@ export function SegmentedControl<Value extends string | number>({
             ]}
           >
             <Text
-              variant={values.length > MAX_BODY_SEGMENT_COUNT ? 'caption' : 'body'}
+              variant={textVariant}
               weight="semibold"
               color={isSelected ? 'background' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
               isCentered
             >
               {formatValue(value)}

@@ -66,9 +66,9 @@ describe('clips', () => {
 
 describe('single output', () => {
   it.each([
-    ['full', ['Size: 229 MB', 'Length: 3:10', 'Resolution: 1920 × 1080']],
-    ['photo', ['Size: 3.1 MB', 'Resolution: 3840 × 2560']],
-    ['photoVideo', ['Size: 9.5 MB', 'Length: 0:10', 'Resolution: 1620 × 1080']],
+    ['full', ['Size: 229\u{A0}MB', 'Length: 3:10', 'Resolution: 1920 × 1080']],
+    ['photo', ['Size: 3.1\u{A0}MB', 'Resolution: 3840 × 2560']],
+    ['photoVideo', ['Size: 9.5\u{A0}MB', 'Length: 0:10', 'Resolution: 1620 × 1080']],
   ])('shows the figures of mode %s', async (mode, expectedLabels) => {
     await openResult(mode);
 
