@@ -28,9 +28,13 @@ export function planExport(source: MediaInfo, options: ExportOptions): ExportPla
   return { outputs, estimatedSizeBytes, requiredBytes: REQUIRED_SPACE_FACTOR * estimatedSizeBytes };
 }
 
+export function getKeptRange(options: ExportOptions): TimeRange {
+  return { startMs: options.trimStartMs, endMs: options.trimEndMs };
+}
+
 /** Returns the source range of each output of a video mode. */
 export function computeOutputRanges(options: ExportOptions): TimeRange[] {
-  const keptRange = { startMs: options.trimStartMs, endMs: options.trimEndMs };
+  const keptRange = getKeptRange(options);
   if (options.mode !== 'clips') {
     return [keptRange];
   }

@@ -1,18 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { clamp, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { Filmstrip } from './filmstrip';
 import { KeptRangeOverlay } from './kept-range-overlay';
 import { Playhead, TrimHandle } from './markers';
 import type { Marker } from './timeline';
-import {
-  computeAccessibilityStepMs,
-  computeVisibleRange,
-  getDurationMs,
-  getMarkerLimits,
-} from './timeline';
+import { computeAccessibilityStepMs, computeVisibleRange, getDurationMs } from './timeline';
 import { useMarkerFractions } from './use-marker-fractions';
 import { TRACK_INSET, useTrackGesture } from './use-track-gesture';
 import { ZoomIndicator } from './zoom-indicator';
@@ -28,6 +23,7 @@ const DRAG_SAMPLE_INTERVAL_MS = 80;
 
 interface TrimBarProps extends VideoSectionProps {
   keptRange: TimeRange;
+  /** `timeMs` can lie outside the marker's limits. */
   onMarkerMove: (marker: Marker, timeMs: number) => void;
 }
 
@@ -78,9 +74,7 @@ export function TrimBar({ session, source, playback, keptRange, onMarkerMove }: 
   }, [drag]);
 
   function stepMarker(marker: Marker, timeMs: number, stepCount: number): void {
-    const limits = getMarkerLimits(marker, keptRange, source.durationMs);
-    const steppedMs = timeMs + stepCount * computeAccessibilityStepMs(visibleRange);
-    onMarkerMove(marker, clamp(steppedMs, limits.startMs, limits.endMs));
+    onMarkerMove(marker, timeMs + stepCount * computeAccessibilityStepMs(visibleRange));
   }
 
   const color = findTrimViolation(options) === null ? colors.accent : colors.danger;

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { ExactTimeForm } from './exact-time-form';
 import type { Marker, TrimEdge } from './timeline';
 import { getMarkerLimits } from './timeline';
 import { TrimBar } from './trim-bar';
 import { TrimTimes } from './trim-times';
+import { getKeptRange } from '../../../planner/plan-export';
 import { Sheet } from '../../../ui/components/sheet';
 import { radius, spacing, useColors } from '../../../ui/theme';
 import { useOptions } from '../use-options';
@@ -18,10 +20,13 @@ export function TrimPanel(props: VideoSectionProps) {
   const { options } = useOptions(session);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [form, setForm] = useState<{ edge: TrimEdge; playheadMs: number | null } | null>(null);
-  const keptRange = { startMs: options.trimStartMs, endMs: options.trimEndMs };
+  const keptRange = getKeptRange(options);
 
   /** The preview shows the frame at whichever marker moved. */
-  function moveMarker(marker: Marker, timeMs: number): void {
+  function moveMarker(marker: Marker, requestedMs: number): void {
+    // A drag's own limits date from the last render, and the other handle may have moved since.
+    const limits = getMarkerLimits(marker, getKeptRange(session.state.options), source.durationMs);
+    const timeMs = clamp(requestedMs, limits.startMs, limits.endMs);
     if (marker !== 'playhead') {
       session.updateOptions(marker === 'start' ? { trimStartMs: timeMs } : { trimEndMs: timeMs });
     }
