@@ -77,7 +77,7 @@ function JobStatusScreen({ jobId }: { jobId: string }) {
   switch (detail.job.status) {
     case 'queued':
     case 'running':
-      return <ProgressScreen job={detail.job} isCancelling={isClosing} onCancel={openEditor} />;
+      return <ProgressScreen job={detail.job} isReopening={isClosing} onCancel={openEditor} />;
     case 'failed':
       return (
         <FailureScreen job={detail.job} isReopening={isClosing} onChangeOptions={openEditor} />

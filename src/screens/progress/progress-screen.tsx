@@ -19,15 +19,17 @@ import { ScreenHeader } from '../shared/screen-header';
 
 interface ProgressScreenProps {
   job: Job;
-  isCancelling: boolean;
+  /** True from a tap on Cancel until the editor opens. */
+  isReopening: boolean;
   onCancel: () => void;
 }
 
-export function ProgressScreen({ job, isCancelling, onCancel }: ProgressScreenProps) {
+export function ProgressScreen({ job, isReopening, onCancel }: ProgressScreenProps) {
   const queueState = useSnapshot(useStores().activeJob.state);
   // A job that is queued for Retry must not show the last report of its failed run.
   const hasProgress = job.status === 'running' && queueState.progress?.jobId === job.id;
   const progress = hasProgress ? queueState.progress : null;
+  const isCancelling = isReopening || progress?.phase === 'cancelling';
   const queueIndex = queueState.queuedJobIds.indexOf(job.id);
   const earlierJobCount = queueState.runningJob === null ? queueIndex : queueIndex + 1;
   const { headline, step } = describeProgress(job, progress, earlierJobCount);

@@ -1,8 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { createImageInfo, createVideoInfo } from '../../fakes/media-fixtures';
 import { launchTestApp } from '../../test-app';
-import { advanceTimers, renderApp } from '../render-app';
+import { renderApp } from '../render-app';
 
 /** Exports `media`, by default a 3:10 video or a photo, and opens the finished job. */
 export async function openResult(mode, { media, options, app } = {}) {
@@ -40,21 +38,4 @@ export async function openFailedJob(errorCode) {
   await app.stores.queue.waitUntilIdle();
   await renderApp(app, `/jobs/${jobId}`);
   return { ...app, jobId };
-}
-
-/** Runs something that the phone or the queue does, and renders what follows from it. */
-export async function runEvent(event) {
-  await act(async () => {
-    event();
-  });
-  await advanceTimers(100);
-}
-
-/** Presses twice before the first press has had any asynchronous effect. */
-export async function doubleTapButton(name) {
-  const button = screen.getByRole('button', { name });
-  await runEvent(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }

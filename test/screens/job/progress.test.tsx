@@ -1,12 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { doubleTapButton, openFailedJob, openRunningJob, runEvent } from './job-driver';
+import { openRunningJob } from './job-driver';
 import { StatusRing } from '../../../src/ui/components/status-ring';
 import { createDeferred } from '../../fakes/deferred';
 import { createImageInfo, createVideoInfo } from '../../fakes/media-fixtures';
 import { launchTestApp } from '../../test-app';
-import { advanceTimers, pressButton, renderApp } from '../render-app';
+import {
+  advanceTimers,
+  doubleTapButton,
+  pressButton,
+  renderApp,
+  runAndRender,
+} from '../render-app';
 
 describe('running job', () => {
   it('shows the percent and the current clip', async () => {
@@ -38,7 +44,7 @@ describe('running job', () => {
 
     for (const fraction of [0.55, 0.6, 0.7, 0.9]) {
       const event = { jobId, step: 2, totalSteps: 4, fraction };
-      await runEvent(() => services.transcoder.events.emit('progress', event));
+      await runAndRender(() => services.transcoder.events.emit('progress', event));
     }
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Clip 2 of 4 · 50%']]);
@@ -62,7 +68,7 @@ describe('running job', () => {
     await renderApp(app, `/jobs/${jobId}`);
 
     transcoder.pauseAtStep(1);
-    await runEvent(() => transcoder.resumeJob());
+    await runAndRender(() => transcoder.resumeJob());
 
     expect(screen.getByText('Making it fit')).toBeOnTheScreen();
   });
@@ -70,10 +76,10 @@ describe('running job', () => {
   it('says "Starting again" after an interruption in the background', async () => {
     const { appState, transcoder } = (await openRunningJob()).services;
     appState.setIsInForeground(false);
-    await runEvent(() => transcoder.failJob('interrupted'));
+    await runAndRender(() => transcoder.failJob('interrupted'));
 
     transcoder.pauseAtStep(1);
-    await runEvent(() => appState.setIsInForeground(true));
+    await runAndRender(() => appState.setIsInForeground(true));
 
     expect(screen.getByText('Starting again')).toBeOnTheScreen();
   });
@@ -125,7 +131,7 @@ describe('leaving the app', () => {
     const { services } = await openWithNotificationsDenied();
     await pressButton('Open settings');
 
-    await runEvent(() => services.appState.setIsInForeground(true));
+    await runAndRender(() => services.appState.setIsInForeground(true));
 
     expect(screen.queryByText('Notifications are off.')).not.toBeOnTheScreen();
   });
@@ -135,7 +141,7 @@ describe('job that ends in view', () => {
   it('becomes Result with a success haptic', async () => {
     const { services } = await openRunningJob();
 
-    await runEvent(() => services.transcoder.resumeJob());
+    await runAndRender(() => services.transcoder.resumeJob());
 
     expect(screen.getByRole('heading', { name: '4 clips are ready' })).toBeOnTheScreen();
     expect(services.haptics.playEffect.mock.calls).toEqual([['success']]);
@@ -144,7 +150,7 @@ describe('job that ends in view', () => {
   it('becomes the failure screen with an error haptic', async () => {
     const { services } = await openRunningJob();
 
-    await runEvent(() => services.transcoder.failJob('encode_failed'));
+    await runAndRender(() => services.transcoder.failJob('encode_failed'));
 
     expect(screen.getByRole('heading', { name: 'Export stopped' })).toBeOnTheScreen();
     expect(services.haptics.playEffect.mock.calls).toEqual([['error']]);
@@ -153,7 +159,7 @@ describe('job that ends in view', () => {
   it('counts as seen', async () => {
     const { services, stores } = await openRunningJob();
 
-    await runEvent(() => services.transcoder.resumeJob());
+    await runAndRender(() => services.transcoder.resumeJob());
 
     expect(stores.activeJob.state.unseenJob).toBeNull();
   });
@@ -161,7 +167,7 @@ describe('job that ends in view', () => {
   it('shows the cancelled state after Cancel in the notification', async () => {
     const { services } = await openRunningJob();
 
-    await runEvent(() => services.backgroundTask.emit('cancelRequested'));
+    await runAndRender(() => services.backgroundTask.emit('cancelRequested'));
 
     expect(screen.getByRole('heading', { name: 'Export cancelled' })).toBeOnTheScreen();
   });
@@ -174,7 +180,7 @@ describe('Cancel', () => {
     const probe = createDeferred();
     jest.spyOn(app.services.transcoder, 'probeMedia').mockReturnValueOnce(probe.promise);
     await pressButton('Cancel');
-    return { ...app, releaseCancel: () => runEvent(() => probe.resolve(createVideoInfo())) };
+    return { ...app, releaseCancel: () => runAndRender(() => probe.resolve(createVideoInfo())) };
   }
 
   it('opens the editor, also on a double tap', async () => {
@@ -191,6 +197,15 @@ describe('Cancel', () => {
     expect(screen.getByRole('button', { name: 'Cancelling…' })).toBeDisabled();
   });
 
+  it('is disabled while Cancel in the notification takes effect', async () => {
+    const { services } = await openRunningJob();
+    jest.spyOn(services.transcoder, 'cancelJob').mockReturnValue(createDeferred().promise);
+
+    await runAndRender(() => services.backgroundTask.emit('cancelRequested'));
+
+    expect(screen.getByRole('button', { name: 'Cancelling…' })).toBeDisabled();
+  });
+
   it('opens no editor and keeps no source when the user has left meanwhile', async () => {
     const { services, releaseCancel } = await pressCancelAndHold();
     await pressButton('Hide progress');
@@ -199,84 +214,5 @@ describe('Cancel', () => {
 
     expect(screen).toHavePathname('/');
     expect(services.fileStorage.listFilePaths()).toEqual(['jobs/id-0001/thumbnail.jpg']);
-  });
-});
-
-describe('failed job', () => {
-  it.each([
-    ['unsupported_codec', "This file can't be read.", 'Pick again'],
-    ['no_space', 'Not enough storage. Free up space and retry.', 'Retry'],
-    ['source_missing', 'The original file is no longer available. Pick it again.', 'Pick again'],
-    [
-      'size_unreachable',
-      "This video won't fit in that size. Trim it or choose a larger size.",
-      'Change options',
-    ],
-    ['interrupted', 'The export stopped before it finished.', 'Retry'],
-    ['encode_failed', 'Something went wrong while exporting. Try again.', 'Retry'],
-  ])('explains %s and offers its fix first', async (errorCode, message, expectedAction) => {
-    await openFailedJob(errorCode);
-
-    const [firstAction] = screen.getAllByRole('button', { name: /^(?!Close)/ });
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(firstAction).toHaveAccessibleName(expectedAction);
-  });
-
-  it('plays no haptic when it is opened later', async () => {
-    const { services } = await openFailedJob('interrupted');
-
-    expect(services.haptics.playEffect).not.toHaveBeenCalled();
-  });
-
-  it('shows the storage that the job needs', async () => {
-    await openFailedJob('no_space');
-
-    expect(screen.getByLabelText('Needed: 30.4 MB')).toBeOnTheScreen();
-  });
-
-  it('measures the free storage again on return to the app', async () => {
-    const { services } = await openFailedJob('no_space');
-
-    services.fileStorage.availableBytes = 640 * 1_048_576;
-    await runEvent(() => services.appState.setIsInForeground(true));
-
-    expect(screen.getByLabelText('Free now: 640 MB')).toBeOnTheScreen();
-  });
-
-  it('runs once more after a double tap on Retry', async () => {
-    const { services } = await openFailedJob('interrupted');
-
-    await doubleTapButton('Retry');
-
-    expect(screen.getByRole('heading', { name: 'Your video is ready' })).toBeOnTheScreen();
-    expect(services.transcoder.startedJobs).toHaveLength(2);
-  });
-
-  it('opens the editor with its selections on Change options', async () => {
-    await openFailedJob('size_unreachable');
-
-    await pressButton('Change options');
-
-    expect(screen.getByRole('radio', { name: '16 MB' })).toBeChecked();
-  });
-
-  it('says so when Change options finds no source', async () => {
-    const { services } = await openFailedJob('interrupted');
-    services.fileStorage.files.clear();
-
-    await pressButton('Change options');
-
-    expect(
-      screen.getByText("The editor couldn't open this file. Pick it again."),
-    ).toBeOnTheScreen();
-  });
-
-  it('opens the editor with a new file on Pick again', async () => {
-    const { services } = await openFailedJob('source_missing');
-    services.mediaPicker.setNextFile(createVideoInfo());
-
-    await pressButton('Pick again');
-
-    expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
 });

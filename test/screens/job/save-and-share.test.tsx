@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { doubleTapButton, openResult, openResultWithoutFiles } from './job-driver';
+import { openResult, openResultWithoutFiles } from './job-driver';
 import { createDeferred } from '../../fakes/deferred';
 import { createVideoInfo } from '../../fakes/media-fixtures';
-import { pressButton, renderApp } from '../render-app';
+import { doubleTapButton, pressButton, renderApp } from '../render-app';
 
 const CLIP_FILE_NAMES = ['clip-01.mp4', 'clip-02.mp4', 'clip-03.mp4', 'clip-04.mp4'];
 

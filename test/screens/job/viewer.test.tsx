@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openResult, openResultWithoutFiles, runEvent } from './job-driver';
+import { openResult, openResultWithoutFiles } from './job-driver';
 import { createDeferred } from '../../fakes/deferred';
 import { videoPlayers } from '../../fakes/fake-expo-video';
 import { launchTestApp } from '../../test-app';
-import { pressButton, renderApp } from '../render-app';
+import { pressButton, renderApp, runAndRender } from '../render-app';
 
 async function openClip(index) {
   const app = await openResult('clips');
@@ -19,10 +19,12 @@ function getScrubber() {
 }
 
 async function scrubToFraction(fraction) {
-  await runEvent(() =>
+  await runAndRender(() =>
     fireEvent(getScrubber(), 'layout', { nativeEvent: { layout: { width: 200 } } }),
   );
-  await runEvent(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: 200 * fraction }]));
+  await runAndRender(() =>
+    fireGestureHandler(getByGestureTestId('scrub'), [{ x: 200 * fraction }]),
+  );
 }
 
 describe('playback', () => {
@@ -43,7 +45,7 @@ describe('playback', () => {
   it('pauses when the user leaves the app', async () => {
     const { player, services } = await openClip(1);
 
-    await runEvent(() => services.appState.setIsInForeground(false));
+    await runAndRender(() => services.appState.setIsInForeground(false));
 
     expect(player.playing).toBe(false);
   });
@@ -51,7 +53,7 @@ describe('playback', () => {
   it('pauses when another screen covers the viewer', async () => {
     const { player } = await openClip(1);
 
-    await runEvent(() => router.push('/history'));
+    await runAndRender(() => router.push('/history'));
 
     expect(player.playing).toBe(false);
   });
@@ -75,8 +77,8 @@ describe('playback', () => {
 
   it('starts from the beginning on Play at the end', async () => {
     const { player } = await openClip(4);
-    await runEvent(() => player.advanceTo(10));
-    await runEvent(() => player.pause());
+    await runAndRender(() => player.advanceTo(10));
+    await runAndRender(() => player.pause());
 
     await pressButton('Play');
 
@@ -86,7 +88,7 @@ describe('playback', () => {
   it('says so when the player fails', async () => {
     const { player } = await openClip(1);
 
-    await runEvent(() => player.setStatus('error'));
+    await runAndRender(() => player.setStatus('error'));
 
     expect(screen.getByText(/^This video can't be played here/)).toBeOnTheScreen();
   });
@@ -96,7 +98,7 @@ describe('scrubber', () => {
   it('follows playback', async () => {
     const { player } = await openClip(1);
 
-    await runEvent(() => player.advanceTo(12));
+    await runAndRender(() => player.advanceTo(12));
 
     expect(getScrubber()).toHaveAccessibilityValue({ text: '0:12 of 1:00' });
   });
@@ -141,7 +143,7 @@ describe('moving between clips', () => {
   it('moves on for a swipe to the left', async () => {
     await openClip(2);
 
-    await runEvent(() =>
+    await runAndRender(() =>
       fireGestureHandler(getByGestureTestId('clip-swipe'), [{ translationX: -100 }]),
     );
 
@@ -151,7 +153,7 @@ describe('moving between clips', () => {
   it('moves on when a clip ends', async () => {
     const { player } = await openClip(2);
 
-    await runEvent(() => player.emit('playToEnd'));
+    await runAndRender(() => player.emit('playToEnd'));
 
     expect(screen.getByText('Clip 3 of 4')).toBeOnTheScreen();
   });
