@@ -1,6 +1,5 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
@@ -14,19 +13,19 @@ import type { EditorSession } from '../../stores/editor-session';
 import { Screen } from '../../ui/components/screen';
 import { strings } from '../../ui/strings';
 import { spacing, useColors } from '../../ui/theme';
+import { useScrollOverflow } from '../../ui/use-scroll-overflow';
 import { ScreenHeader } from '../shared/screen-header';
 
 interface EditorLayoutProps {
   session: EditorSession;
+  scrollViewRef?: Ref<ScrollView>;
   /** The preview and the options. They scroll when they do not fit. */
   children: ReactNode;
 }
 
-export function EditorLayout({ session, children }: EditorLayoutProps) {
+export function EditorLayout({ session, scrollViewRef, children }: EditorLayoutProps) {
   const colors = useColors();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > viewportHeight + 1;
+  const { isScrollable, measurementProps } = useScrollOverflow();
   const { options } = useOptions(session);
   const { availableBytes } = useSnapshot(session.state);
   const plan = planExport(session.source, options);
@@ -40,11 +39,11 @@ export function EditorLayout({ session, children }: EditorLayoutProps) {
       {/* A sheet is a React child of this view, which would otherwise consume its first tap to
           dismiss the keyboard. */}
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         persistentScrollbar
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...measurementProps}
         contentContainerStyle={styles.content}
       >
         {missingBytes > 0 && (

@@ -1,4 +1,7 @@
 import { Stack } from 'expo-router';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { EditorLayout } from './editor-layout';
 import { ClipOptions } from './options/clip-options';
@@ -11,9 +14,7 @@ import { TrimPanel } from './trim/trim-panel';
 import { useOptions } from './use-options';
 import type { VideoInfo } from '../../../modules/transcoder/contract';
 import type { EditorSession } from '../../stores/editor-session';
-
-/** From iOS 26 a swipe anywhere goes back by default, which would compete with a handle's drag. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+import { EDGE_ONLY_BACK_SWIPE } from '../shared/navigation';
 
 interface VideoEditorProps {
   session: EditorSession;
@@ -24,11 +25,17 @@ export function VideoEditor({ session, source }: VideoEditorProps) {
   const { options } = useOptions(session);
   const { player, playback } = usePlayback(session);
   const findPreviewUri = usePreviewLookup(session, source);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const sectionProps = { session, source, playback };
 
+  function scrollToEnd(): void {
+    scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
+
   return (
-    <EditorLayout session={session}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+    <EditorLayout session={session} scrollViewRef={scrollViewRef}>
+      <Stack.Screen options={EDGE_ONLY_BACK_SWIPE} />
       <PreviewArea
         session={session}
         selectorDirection="column"
@@ -41,7 +48,7 @@ export function VideoEditor({ session, source }: VideoEditorProps) {
       {options.mode === 'clips' ? (
         <ClipOptions {...sectionProps} />
       ) : (
-        <QualityOptions {...sectionProps} />
+        <QualityOptions session={session} source={source} onRevealWarning={scrollToEnd} />
       )}
     </EditorLayout>
   );

@@ -8,3 +8,6 @@ export function getEditorHref(sessionId: string): Href {
 export function getJobHref(jobId: string): Href {
   return { pathname: '/jobs/[jobId]', params: { jobId } };
 }
+
+/** From iOS 26 a swipe anywhere goes back, which would compete with a screen's horizontal drags. */
+export const EDGE_ONLY_BACK_SWIPE = { fullScreenGestureEnabled: false };

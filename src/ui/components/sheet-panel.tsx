@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { strings } from '../strings';
 import { radius, spacing, TRANSITION_MS, useColors } from '../theme';
 import { useBottomInset } from './screen';
+import { useScrollOverflow } from '../use-scroll-overflow';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -34,9 +35,7 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const { height: windowHeight } = useWindowDimensions();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > viewportHeight + 1;
+  const { isScrollable, measurementProps } = useScrollOverflow();
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -90,8 +89,7 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps) {
           <ScrollView
             scrollEnabled={isScrollable}
             keyboardShouldPersistTaps="handled"
-            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            {...measurementProps}
             contentContainerStyle={styles.content}
           >
             {children}

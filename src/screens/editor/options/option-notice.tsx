@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../ui/components/button';
 import { Text } from '../../../ui/components/text';
@@ -29,11 +30,17 @@ export function OptionNotice({ tone, icon: Icon, message, action }: OptionNotice
   const toneColors = TONE_COLORS[tone];
   const { fontScale } = useWindowDimensions();
 
+  useEffect(() => {
+    if (tone === 'warning' || tone === 'danger') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[toneColors.background] }]}>
       <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon color={colors[toneColors.icon]} size={sizes.icon} />
-        <Text variant="caption" color={toneColors.text} aria-live="polite" style={styles.message}>
+        <Text variant="caption" color={toneColors.text} style={styles.message}>
           {message}
         </Text>
       </View>

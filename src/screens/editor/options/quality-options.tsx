@@ -3,6 +3,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { OptionHeader } from './option-header';
@@ -10,6 +11,7 @@ import { OptionNotice } from './option-notice';
 import { SoundSwitch } from './sound-switch';
 import { useTrimAction } from './use-trim-action';
 import { QUALITIES } from '../../../model/export-options';
+import type { Quality } from '../../../model/export-options';
 import { findTrimViolation } from '../../../planner/input-limits';
 import { canRemux } from '../../../planner/plan-remux';
 import { findResolutionWarning } from '../../../planner/resolution-warning';
@@ -18,11 +20,31 @@ import { strings } from '../../../ui/strings';
 import { useOptions } from '../use-options';
 import type { VideoSectionProps } from '../video-section-props';
 
-type QualityOptionsProps = Omit<VideoSectionProps, 'playback'>;
+type QualityNoticeProps = Omit<VideoSectionProps, 'playback'>;
+
+interface QualityOptionsProps extends QualityNoticeProps {
+  /** Called once the warning for a tapped size limit is laid out, and never during a drag. */
+  onRevealWarning: () => void;
+}
 
 /** The options of One Full Video. */
-export function QualityOptions({ session, source }: QualityOptionsProps) {
+export function QualityOptions({ session, source, onRevealWarning }: QualityOptionsProps) {
   const { options, selectOptions } = useOptions(session);
+  const [tapCount, setTapCount] = useState(0);
+  const isRevealPendingRef = useRef(false);
+
+  function selectQuality(quality: Quality): void {
+    selectOptions({ quality });
+    isRevealPendingRef.current = findResolutionWarning(source, { ...options, quality }) !== null;
+    setTapCount(tapCount + 1);
+  }
+
+  function handleNoticeLayout(): void {
+    if (isRevealPendingRef.current) {
+      isRevealPendingRef.current = false;
+      onRevealWarning();
+    }
+  }
 
   return (
     <>
@@ -35,16 +57,19 @@ export function QualityOptions({ session, source }: QualityOptionsProps) {
           values={QUALITIES}
           selectedValue={options.quality}
           formatValue={strings.common.formatQuality}
-          onSelect={(quality) => selectOptions({ quality })}
+          onSelect={selectQuality}
         />
       </View>
-      <QualityNotice session={session} source={source} />
+      {/* The key makes every tap cause a layout event, even when the height is unchanged. */}
+      <View key={tapCount} testID="quality-notice" onLayout={handleNoticeLayout}>
+        <QualityNotice session={session} source={source} />
+      </View>
     </>
   );
 }
 
 /** Always shows one notice, so that the trim bar does not move when a drag causes a warning. */
-function QualityNotice({ session, source }: QualityOptionsProps) {
+function QualityNotice({ session, source }: QualityNoticeProps) {
   const text = strings.editor.options;
   const { options, selectOptions } = useOptions(session);
   const createTrimAction = useTrimAction(session);
