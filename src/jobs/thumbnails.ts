@@ -1,5 +1,6 @@
 import type { ImportedSource } from './draft';
 import type { ThumbnailRequest, Transcoder } from '../../modules/transcoder/contract';
+import type { TimeRange } from '../planner/clip-ranges';
 
 const THUMBNAIL_SIDE_PX = 960;
 /** The very first frame of a video is often black. */
@@ -32,15 +33,25 @@ export function createPreviewRequest(
     return { sourceUri, maxSidePx: PHOTO_PREVIEW_SIDE_PX, toleranceMs: 0, thumbnails };
   }
 
-  // Each frame stands for one of the equal intervals of the source, and comes from inside it.
-  const intervalMs = source.durationMs / FILMSTRIP_FRAME_COUNT;
+  const sourceRange = { startMs: 0, endMs: source.durationMs };
+  return createFilmstripRequest(sourceUri, sourceRange, FILMSTRIP_FRAME_COUNT, directoryUri);
+}
+
+/** Divides `range` into `frameCount` equal intervals, and requests a frame from inside each. */
+export function createFilmstripRequest(
+  sourceUri: string,
+  range: TimeRange,
+  frameCount: number,
+  directoryUri: string,
+): ThumbnailRequest {
+  const intervalMs = (range.endMs - range.startMs) / frameCount;
   return {
     sourceUri,
     maxSidePx: FILMSTRIP_SIDE_PX,
     toleranceMs: Math.floor(intervalMs / 2),
-    thumbnails: Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, frameIndex) => ({
-      timeMs: Math.round((frameIndex + 0.5) * intervalMs),
-      outputUri: `${directoryUri}frame-${frameIndex}.jpg`,
-    })),
+    thumbnails: Array.from({ length: frameCount }, (_, frameIndex) => {
+      const timeMs = Math.round(range.startMs + (frameIndex + 0.5) * intervalMs);
+      return { timeMs, outputUri: `${directoryUri}frame-${timeMs}.jpg` };
+    }),
   };
 }

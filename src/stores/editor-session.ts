@@ -5,7 +5,7 @@ import type { Draft } from '../jobs/draft';
 import { createQueuedJob } from '../jobs/draft';
 import { getJobDirectoryUri, getJobThumbnailUri, getPreviewDirectoryUri } from '../jobs/job-files';
 import type { JobQueue } from '../jobs/job-queue';
-import { createPreviewRequest } from '../jobs/thumbnails';
+import { createFilmstripRequest, createPreviewRequest } from '../jobs/thumbnails';
 import type { ExportOptions } from '../model/export-options';
 import type { TimeRange } from '../planner/clip-ranges';
 import type { Services } from '../services/services';
@@ -23,7 +23,6 @@ interface EditorSessionState {
   options: ExportOptions;
   /** One large image of a photo, or the filmstrip frames of a video that have loaded so far. */
   previews: readonly Preview[];
-  readonly previewUris: readonly string[];
   /** `null` until it is measured. */
   availableBytes: number | null;
 }
@@ -56,16 +55,12 @@ export class EditorSession {
     this.previewRequest = createPreviewRequest(draft, this.previewDirectoryUri);
     this.previewSidePx = this.previewRequest.maxSidePx;
 
-    const initialState: EditorSessionState = {
+    this.state = proxy({
       status: 'editing',
       options: draft.options,
       previews: [],
-      get previewUris() {
-        return this.previews.map((preview) => preview.uri);
-      },
       availableBytes: null,
-    };
-    this.state = proxy(initialState);
+    });
   }
 
   /** Trim times are whole milliseconds, inside the source and at least one second apart. */
@@ -79,15 +74,12 @@ export class EditorSession {
 
   /** Adds `frameCount` evenly spaced frames of `range`. A later call cancels those still to load. */
   startLoadingRangePreviews(range: TimeRange, frameCount: number): void {
-    const intervalMs = (range.endMs - range.startMs) / frameCount;
-    this.latestRangeRequest = {
-      ...this.previewRequest,
-      toleranceMs: Math.floor(intervalMs / 2),
-      thumbnails: Array.from({ length: frameCount }, (_, frameIndex) => {
-        const timeMs = Math.round(range.startMs + (frameIndex + 0.5) * intervalMs);
-        return { timeMs, outputUri: `${this.previewDirectoryUri}time-${timeMs}.jpg` };
-      }),
-    };
+    this.latestRangeRequest = createFilmstripRequest(
+      this.sourceUri,
+      range,
+      frameCount,
+      this.previewDirectoryUri,
+    );
     this.enqueuePreviews(this.latestRangeRequest);
   }
 
@@ -142,7 +134,7 @@ export class EditorSession {
     await fileStorage.createDirectory(this.previewDirectoryUri);
 
     const remainingThumbnails = request.thumbnails.filter(
-      (thumbnail) => !this.state.previewUris.includes(thumbnail.outputUri),
+      (thumbnail) => !this.state.previews.some((preview) => preview.uri === thumbnail.outputUri),
     );
     while (remainingThumbnails.length > 0 && this.isRequestActive(request)) {
       const thumbnails = remainingThumbnails.splice(0, PREVIEW_BATCH_SIZE);

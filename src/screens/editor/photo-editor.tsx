@@ -15,9 +15,9 @@ import { radius } from '../../ui/theme';
 
 export function PhotoEditor({ session }: { session: EditorSession }) {
   const { options, selectOptions } = useOptions(session);
-  const { previewUris } = useSnapshot(session.state);
+  const { previews } = useSnapshot(session.state);
   // The source file can be too large to decode for display.
-  const previewUri = previewUris[0] ?? session.thumbnailUri;
+  const previewUri = previews[0]?.uri ?? session.thumbnailUri;
   const isVideoOutput = options.mode === 'photoVideo';
 
   return (

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 // This import installs the mock of Gesture Handler, so it precedes that library.
-import { act } from 'expo-router/testing-library';
+import 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,7 +8,7 @@ import { TRACK_INSET } from '../../../src/screens/editor/trim/use-track-gesture'
 import { TRANSITION_MS } from '../../../src/ui/theme';
 import { videoPlayers } from '../../fakes/fake-expo-video';
 import { launchTestApp } from '../../test-app';
-import { advanceTimers, pressButton, renderApp } from '../render-app';
+import { advanceTimers, pressButton, renderApp, runAndRender } from '../render-app';
 
 /** On a 300 s source, one point of the track is one second. */
 const TRACK_WIDTH = 300;
@@ -21,7 +21,7 @@ export async function openEditor(mode, media, options = {}, prepareServices = ()
   prepareServices(app.services);
   await renderApp(app, `/editor/${session.id}`);
 
-  fireLayout('preview-area', { width: 358, height: 320 });
+  fireLayout('measured-area', { width: 358, height: 320 });
   if (media.kind === 'video') {
     fireLayout('track', { width: TRACK_WIDTH, height: 52 });
   }
@@ -31,13 +31,6 @@ export async function openEditor(mode, media, options = {}, prepareServices = ()
 
 function fireLayout(testId, layout) {
   fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
-}
-
-/** Runs `action`, then renders its effects and the transition that follows. */
-export async function runAndRender(action) {
-  await act(async () => action());
-  await advanceTimers(0);
-  await advanceTimers(2 * TRANSITION_MS);
 }
 
 export async function selectOption(name) {
@@ -99,4 +92,8 @@ export function listImageFileNames(testId) {
   return screen
     .getAllByTestId(testId, { includeHiddenElements: true })
     .map((image) => image.props.source[0].uri.split('/').at(-1));
+}
+
+export function getTrimMs(session) {
+  return [session.state.options.trimStartMs, session.state.options.trimEndMs];
 }

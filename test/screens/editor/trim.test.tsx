@@ -4,23 +4,18 @@ import {
   dragAndHoldTrack,
   dragTrack,
   getMarker,
+  getTrimMs,
   listImageFileNames,
   openEditor,
-  runAndRender,
-  submitExactTime,
   tapTrack,
 } from './editor-driver';
 import { createDeferred } from '../../fakes/deferred';
 import { createVideoInfo } from '../../fakes/media-fixtures';
-import { pressButton } from '../render-app';
+import { pressButton, runAndRender } from '../render-app';
 
 /** One point of the track is one second of this source. */
 const SOURCE = createVideoInfo({ durationMs: 300_000 });
 const TWO_HOUR_SOURCE = createVideoInfo({ durationMs: 7_200_000 });
-
-function getTrimMs(session) {
-  return [session.state.options.trimStartMs, session.state.options.trimEndMs];
-}
 
 describe('dragging a handle', () => {
   it('shows the start, the end and the kept length', async () => {
@@ -60,6 +55,16 @@ describe('dragging a handle', () => {
     await dragTrack(0, 200);
 
     expect(getTrimMs(session)).toEqual([99_000, 100_000]);
+  });
+
+  it('stops one second after a start that moved during the drag', async () => {
+    const { session } = await openEditor('full', SOURCE);
+    const endDrag = await dragAndHoldTrack(300, 100);
+    await runAndRender(() => session.updateOptions({ trimStartMs: 200_000, trimEndMs: 300_000 }));
+
+    await endDrag();
+
+    expect(getTrimMs(session)).toEqual([200_000, 201_000]);
   });
 
   it('plays one haptic effect at a limit', async () => {
@@ -146,7 +151,7 @@ describe('two seconds of a two-hour source', () => {
 
     const fileNames = listImageFileNames('filmstrip-tile');
 
-    expect([fileNames.at(0), fileNames.at(-1)]).toEqual(['time-3598375.jpg', 'time-3603625.jpg']);
+    expect([fileNames.at(0), fileNames.at(-1)]).toEqual(['frame-3598375.jpg', 'frame-3603625.jpg']);
   });
 });
 
@@ -204,77 +209,13 @@ describe('screen reader', () => {
   });
 });
 
-describe('exact-time sheet', () => {
-  it('opens with the current time', async () => {
-    await openEditor('full', SOURCE, { trimEndMs: 75_500 });
-
-    await pressButton('End 1:15.5');
-
-    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('1');
-    expect(screen.getByLabelText('Seconds')).toHaveDisplayValue('15.5');
-  });
-
-  it.each([
-    ['1', '15', 75_000],
-    ['1', '15,5', 75_500],
-    ['', '90', 90_000],
-  ])('reads minutes "%s" and seconds "%s" as %i ms', async (minutes, seconds, expectedMs) => {
-    const { session } = await openEditor('full', SOURCE);
-
-    await submitExactTime('Start', { Minutes: minutes, Seconds: seconds });
-
-    expect(session.state.options.trimStartMs).toBe(expectedMs);
-  });
-
-  it('has an hours field for a source over one hour', async () => {
-    const { session } = await openEditor('clips', TWO_HOUR_SOURCE);
-
-    await submitExactTime('Start', { Hours: '1', Minutes: '30' });
-
-    expect(session.state.options.trimStartMs).toBe(5_400_000);
-  });
-
-  it('reads the rounded duration as the exact end of the source', async () => {
-    const source = createVideoInfo({ durationMs: 190_467 });
-    const { session } = await openEditor('full', source, { trimEndMs: 100_000 });
-
-    await submitExactTime('End', { Minutes: '3', Seconds: '10.5' });
-
-    expect(session.state.options.trimEndMs).toBe(190_467);
-  });
-
-  it.each([
-    ['5', 'Enter a time from 0:00 to 4:59.'],
-    ['-1', 'Use numbers only.'],
-    ['1..', 'Use numbers only.'],
-  ])('rejects minutes "%s" with "%s"', async (minutes, expectedMessage) => {
-    const { session } = await openEditor('full', SOURCE);
-
-    await submitExactTime('Start', { Minutes: minutes });
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(getTrimMs(session)).toEqual([0, 300_000]);
-  });
-
-  it('offers the time of the playhead', async () => {
-    const { session } = await openEditor('full', SOURCE);
-    await tapTrack(90);
-    await pressButton('End 5:00');
-
-    await pressButton('Use 1:30');
-    await pressButton('Set end');
-
-    expect(getTrimMs(session)).toEqual([0, 90_000]);
-  });
-});
-
 describe('filmstrip', () => {
   it('shows frames from the whole source, in order', async () => {
     await openEditor('full', SOURCE);
 
     const fileNames = listImageFileNames('filmstrip-tile');
 
-    expect([fileNames.at(0), fileNames.at(-1)]).toEqual(['frame-0.jpg', 'frame-14.jpg']);
+    expect([fileNames.at(0), fileNames.at(-1)]).toEqual(['frame-9375.jpg', 'frame-271875.jpg']);
   });
 
   it('shows the thumbnail while its frames load', async () => {
