@@ -1,7 +1,7 @@
 export const MODES = ['clips', 'full', 'photo', 'photoVideo'] as const;
 export const FRAMES = ['original', 'blur', 'bars'] as const;
 export const CLIP_LENGTHS_S = [30, 60, 90] as const;
-export const SIZE_LIMITS_MB = [100, 64, 32, 16] as const;
+const SIZE_LIMITS_MB = [100, 64, 32, 16] as const;
 export const QUALITIES = ['best', ...SIZE_LIMITS_MB] as const;
 export const PHOTO_VIDEO_DURATIONS_S = [5, 10, 15] as const;
 export const TARGET_APPS = ['any', 'whatsapp', 'signal', 'telegram'] as const;

@@ -1,10 +1,15 @@
 import type { ResolutionTier, Size } from './resolution-tier';
-import { CANVAS_ASPECT_RATIO, computeTierScale, getPortraitBox } from './resolution-tier';
+import {
+  CANVAS_ASPECT_RATIO,
+  computeFitScale,
+  computeTierScale,
+  getPortraitBox,
+} from './resolution-tier';
 import type { FrameLayout } from '../../modules/transcoder/contract';
 import type { Frame } from '../model/export-options';
 
-export const BLUR_BRIGHTNESS = 0.75;
-export const BLUR_SIGMA_PER_CANVAS_WIDTH = 0.06;
+const BLUR_BRIGHTNESS = 0.75;
+const BLUR_SIGMA_PER_CANVAS_WIDTH = 0.06;
 
 const MAX_PHOTO_SIDE_PX = 3840;
 
@@ -31,7 +36,7 @@ export function computeVideoLayout(source: Size, options: VideoLayoutOptions): F
   }
 
   const canvas = getPortraitBox(tier);
-  const scale = Math.min(canvas.width / source.width, canvas.height / source.height);
+  const scale = computeFitScale(source, canvas);
   return centerContent(canvas, scaleSize(source, scale, 2), frame, 2);
 }
 

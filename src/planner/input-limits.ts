@@ -3,12 +3,12 @@ import { getEffectiveClipLengthS } from './target-apps';
 import type { MediaInfo } from '../../modules/transcoder/contract';
 import type { ExportOptions } from '../model/export-options';
 import { getKeptDurationMs } from '../model/export-options';
-import { MS_PER_SECOND } from '../model/units';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../model/units';
 
-export const MAX_SOURCE_DURATION_MS = 6 * 60 * 60 * MS_PER_SECOND;
+export const MAX_SOURCE_DURATION_MS = 6 * MS_PER_HOUR;
 export const MAX_VIDEO_SIDE_PX = 8192;
 export const MAX_PHOTO_PIXEL_COUNT = 250_000_000;
-export const MAX_FULL_VIDEO_DURATION_MS = 15 * 60 * MS_PER_SECOND;
+const MAX_FULL_VIDEO_DURATION_MS = 15 * MS_PER_MINUTE;
 export const MAX_CLIP_COUNT = 200;
 
 export type SourceViolation = 'videoTooShort' | 'videoTooLong' | 'videoTooLarge' | 'photoTooLarge';

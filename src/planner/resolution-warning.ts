@@ -1,7 +1,7 @@
 import { canRemux } from './plan-remux';
 import { getKeptAudio } from './plan-video';
 import type { ResolutionTier } from './resolution-tier';
-import { getPortraitBox, isWithinTier } from './resolution-tier';
+import { computeFitScale, getPortraitBox, isWithinTier } from './resolution-tier';
 import { computeMax720pDurationMs, computeSizeBudget } from './size-budget';
 import { computeMaxSizeBytes } from './size-limit';
 import type { VideoInfo } from '../../modules/transcoder/contract';
@@ -45,6 +45,5 @@ function isDownscaled(source: VideoInfo, options: ExportOptions, tier: Resolutio
   if (options.frame === 'original') {
     return !isWithinTier(source, tier);
   }
-  const canvas = getPortraitBox(tier);
-  return source.width > canvas.width || source.height > canvas.height;
+  return computeFitScale(source, getPortraitBox(tier)) < 1;
 }

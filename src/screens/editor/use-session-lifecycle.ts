@@ -1,12 +1,13 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '../../services/services-context';
 import type { EditorSession } from '../../stores/editor-session';
 import { useStores } from '../../stores/stores-context';
+import { useAppStateListener } from '../shared/use-app-state-listener';
 
 /** Loads what the editor shows, and closes `session` on unmount, however the screen is left. */
 export function useSessionLifecycle(session: EditorSession): void {
-  const { appState, logError } = useServices();
+  const { logError } = useServices();
   const { editor } = useStores();
 
   useEffect(() => {
@@ -18,18 +19,13 @@ export function useSessionLifecycle(session: EditorSession): void {
     };
   }, [editor, logError, session]);
 
-  // The user may leave the app to free up storage.
-  useEffect(() => {
-    function measureAvailableBytes(): void {
-      if (appState.isInForeground()) {
-        session.measureAvailableBytes().catch((error: unknown) => {
-          logError(`measureAvailableBytes failed for session (${session.id})`, error);
-        });
-      }
-    }
+  const measureAvailableBytes = useCallback(() => {
+    session.measureAvailableBytes().catch((error: unknown) => {
+      logError(`measureAvailableBytes failed for session (${session.id})`, error);
+    });
+  }, [logError, session]);
 
-    measureAvailableBytes();
-    const subscription = appState.addChangeListener(measureAvailableBytes);
-    return () => subscription.remove();
-  }, [appState, logError, session]);
+  useEffect(measureAvailableBytes, [measureAvailableBytes]);
+  // The user may leave the app to free up storage.
+  useAppStateListener('foreground', measureAvailableBytes);
 }

@@ -6,7 +6,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { MS_PER_SECOND } from '../../model/units';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../model/units';
 import { MIN_OUTPUT_DURATION_MS } from '../../planner/clip-ranges';
 import {
   MAX_PHOTO_PIXEL_COUNT,
@@ -16,7 +16,6 @@ import {
 import type { PickFailure } from '../../stores/editor-store';
 import { strings } from '../../ui/strings';
 
-const MS_PER_HOUR = 3600 * MS_PER_SECOND;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 interface PickFailureContent {
@@ -39,13 +38,13 @@ export const PICK_FAILURE_CONTENT: Record<PickFailure, PickFailureContent> = {
     icon: HardDrive,
     title: pickFailure.noSpaceTitle,
     message: pickFailure.noSpaceMessage,
-    actionLabel: pickFailure.pickAgain,
+    actionLabel: common.pickAgain,
   },
   loadFailed: {
     icon: CloudOff,
     title: pickFailure.loadFailedTitle,
     message: pickFailure.loadFailedMessage,
-    actionLabel: pickFailure.pickAgain,
+    actionLabel: common.pickAgain,
   },
   unreadable: {
     icon: FileX,

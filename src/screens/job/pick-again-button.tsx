@@ -8,7 +8,5 @@ import { useSourcePicker } from '../shared/use-source-picker';
 export function PickAgainButton({ mode }: { mode: Mode }) {
   const pickSource = useSourcePicker();
 
-  return (
-    <Button label={strings.progress.pickAgain} icon={Images} onPress={() => pickSource(mode)} />
-  );
+  return <Button label={strings.common.pickAgain} icon={Images} onPress={() => pickSource(mode)} />;
 }

@@ -4,7 +4,6 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { useForegroundListener } from './use-foreground-listener';
 import { useServices } from '../../services/services-context';
 import { useStores } from '../../stores/stores-context';
 import { Button } from '../../ui/components/button';
@@ -13,6 +12,7 @@ import { strings } from '../../ui/strings';
 import { spacing } from '../../ui/theme';
 import { NoteCard } from '../job/note-card';
 import { useActionRunner } from '../shared/use-action-runner';
+import { useAppStateListener } from '../shared/use-app-state-listener';
 
 /** Says what happens on this phone when the user leaves the app. */
 export function BackgroundNote() {
@@ -58,7 +58,7 @@ function NotificationsOffNote() {
   }
 
   // Not on every return, because the request can show the system prompt again.
-  useForegroundListener(() => {
+  useAppStateListener('foreground', () => {
     if (isInSettingsRef.current) {
       isInSettingsRef.current = false;
       runAction(refreshPermission());

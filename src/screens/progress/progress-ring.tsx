@@ -4,8 +4,8 @@ import type { Job } from '../../model/job';
 import type { JobProgress } from '../../model/job-progress';
 import { StatusRing } from '../../ui/components/status-ring';
 import { radius } from '../../ui/theme';
-import { MeasuredArea } from '../job/measured-area';
 import { JobThumbnail } from '../shared/job-thumbnail';
+import { MeasuredArea } from '../shared/measured-area';
 
 const MIN_DIAMETER = 120;
 const MAX_DIAMETER = 264;

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useForegroundListener } from './use-foreground-listener';
 import type { Job } from '../../model/job';
 import { useServices } from '../../services/services-context';
 import type { SpaceRequirement } from '../../stores/job-detail-store';
@@ -8,6 +7,7 @@ import { useStores } from '../../stores/stores-context';
 import { formatFileSize } from '../../ui/formatters';
 import { strings } from '../../ui/strings';
 import { StatRow } from '../job/stat-row';
+import { useAppStateListener } from '../shared/use-app-state-listener';
 
 /** The storage that a job needs and has. It is measured again when the user returns to the app. */
 export function SpaceStats({ job }: { job: Job }) {
@@ -22,7 +22,7 @@ export function SpaceStats({ job }: { job: Job }) {
   }, [job, jobDetails, logError]);
 
   useEffect(measureSpace, [measureSpace]);
-  useForegroundListener(measureSpace);
+  useAppStateListener('foreground', measureSpace);
 
   return (
     <StatRow

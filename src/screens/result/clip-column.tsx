@@ -6,7 +6,7 @@ import { ResultNotes } from './result-notes';
 import type { Size } from '../../planner/resolution-tier';
 import type { JobDetail } from '../../stores/job-detail-store';
 import { spacing, useColors } from '../../ui/theme';
-import { MeasuredArea } from '../job/measured-area';
+import { MeasuredArea } from '../shared/measured-area';
 
 /** Leaves room for the controls on a very wide picture. */
 const MIN_PICTURE_HEIGHT = 120;

@@ -7,7 +7,7 @@ import { ResultNotes } from './result-notes';
 import type { Size } from '../../planner/resolution-tier';
 import type { JobDetail } from '../../stores/job-detail-store';
 import { spacing } from '../../ui/theme';
-import { MeasuredArea } from '../job/measured-area';
+import { MeasuredArea } from '../shared/measured-area';
 
 const MIN_PICTURE_HEIGHT = 240;
 /** Leaves the edge of the following card in view, to show that the row scrolls. */

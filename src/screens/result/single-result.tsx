@@ -8,15 +8,15 @@ import { SaveButton } from './save-buttons';
 import { useOutputSharing } from './use-output-sharing';
 import type { Job } from '../../model/job';
 import type { Output } from '../../model/output';
+import { fitSize } from '../../planner/resolution-tier';
 import type { JobDetail } from '../../stores/job-detail-store';
 import { Button } from '../../ui/components/button';
 import { formatDuration, formatFileSize, formatResolution } from '../../ui/formatters';
 import { strings } from '../../ui/strings';
 import { spacing } from '../../ui/theme';
-import { fitSize } from '../job/fit-size';
-import { MeasuredArea } from '../job/measured-area';
 import type { Stat } from '../job/stat-row';
 import { StatList, StatRow } from '../job/stat-row';
+import { MeasuredArea } from '../shared/measured-area';
 
 const MIN_PICTURE_HEIGHT = 240;
 const TALL_WINDOW_HEIGHT = 800;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import type { Output } from '../../model/output';
+import { fitSize } from '../../planner/resolution-tier';
 import { strings } from '../../ui/strings';
 import { sizes, TRANSITION_MS } from '../../ui/theme';
-import { fitSize } from '../job/fit-size';
-import { MeasuredArea } from '../job/measured-area';
+import { MeasuredArea } from '../shared/measured-area';
 
 /** A photo that zooms by a pinch or a double tap. */
 export function PhotoPage({ photo }: { photo: Output }) {

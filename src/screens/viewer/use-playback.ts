@@ -34,7 +34,9 @@ export function usePlayback(uri: string, durationMs: number, onEnd: () => void) 
   const endMs = durationMs - TIME_UPDATE_INTERVAL_MS;
 
   usePauseWhenHidden(player);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   // The iOS share sheet covers the video without hiding its screen.
   useEffect(() => {
     if (isSharing) {

@@ -75,7 +75,7 @@ export function VideoPage({ video, onPrevious, onNext }: VideoPageProps) {
       <View style={styles.controls}>
         <IconButton
           icon={playback.isPlaying ? Pause : Play}
-          label={playback.isPlaying ? strings.result.viewer.pause : strings.result.viewer.play}
+          label={playback.isPlaying ? strings.common.pause : strings.common.play}
           variant="media"
           isFilled
           onPress={playback.togglePlayback}

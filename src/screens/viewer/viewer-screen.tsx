@@ -6,9 +6,7 @@ import { listAvailableOutputs } from '../../stores/job-detail-store';
 import { useStores } from '../../stores/stores-context';
 import { JobLoader } from '../job/job-loader';
 import { NotFoundScreen } from '../root/not-found-screen';
-
-/** From iOS 26 a swipe anywhere goes back, which would take over scrubbing and panning. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+import { EDGE_ONLY_BACK_SWIPE } from '../shared/navigation';
 
 export function ViewerScreen() {
   const { jobId, outputIndex } = useLocalSearchParams<{ jobId: string; outputIndex: string }>();
@@ -26,7 +24,7 @@ export function ViewerScreen() {
 
   return (
     <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <Stack.Screen options={EDGE_ONLY_BACK_SWIPE} />
       <OutputViewer
         job={detail.job}
         output={output}

@@ -16,7 +16,7 @@ interface StatusRingProps {
   children?: ReactNode;
 }
 
-/** The app's motif: its logo, its progress indicator and the frame of its empty states. */
+/** The app's motif: its progress indicator, and the frame of its empty states. */
 export function StatusRing({
   diameter,
   strokeWidth,

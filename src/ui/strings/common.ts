@@ -10,6 +10,9 @@ export const common = {
   delete: 'Delete',
   keep: 'Keep',
   retry: 'Retry',
+  play: 'Play',
+  pause: 'Pause',
+  pickAgain: 'Pick again',
   openSettings: 'Open settings',
   actionFailed: "That didn't work. Try again.",
   modeNames: {

@@ -16,8 +16,6 @@ export const editor = {
 
   preview: {
     frame: 'Frame',
-    play: 'Play',
-    pause: 'Pause',
     willConvert: 'Will convert to standard video',
     cannotPlay: "Can't play here. You can still trim and export.",
     formatLabel: (frame: Frame) => `Preview, ${common.frameNames[frame]}`,

@@ -1,7 +1,6 @@
 import { formatCount } from './plural';
 
 export const pickFailure = {
-  pickAgain: 'Pick again',
   pickAnother: 'Pick another file',
   deniedTitle: 'Allow access to the files you pick',
   deniedMessage:

@@ -20,7 +20,6 @@ export const progress = {
   needed: 'Needed',
   freeNow: 'Free now',
   changeOptions: 'Change options',
-  pickAgain: 'Pick again',
   reopenFailed: "The editor couldn't open this file. Pick it again.",
   cancelledTitle: 'Export cancelled',
   cancelledMessage: 'Nothing was kept, and your original is untouched.',

@@ -94,8 +94,6 @@ export const result = {
     "Exports aren't part of phone backups. Look for a copy in your gallery, or export again.",
 
   viewer: {
-    play: 'Play',
-    pause: 'Pause',
     position: 'Playback position',
     previousClip: 'Previous clip',
     nextClip: 'Next clip',

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FRAME_CHOICE_WIDTH, FrameSelector } from './frame-selector';
@@ -8,6 +7,7 @@ import { FRAMES } from '../../../model/export-options';
 import type { Size } from '../../../planner/resolution-tier';
 import type { EditorSession } from '../../../stores/editor-session';
 import { spacing } from '../../../ui/theme';
+import { MeasuredArea } from '../../shared/measured-area';
 
 const MIN_PREVIEW_HEIGHT = 240;
 const SELECTOR_ROW_HEIGHT = 124;
@@ -34,20 +34,15 @@ export function PreviewArea({
   selectorImageUri,
   renderPreview,
 }: PreviewAreaProps) {
-  const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
   const isSelectorBeside = selectorDirection === 'column';
   const selectorExtent = SELECTOR_EXTENTS[selectorDirection];
-  const previewSize = computeBoundingSize(session.source, {
-    width: Math.max(0, areaSize.width - selectorExtent.width),
-    height: Math.max(0, areaSize.height - selectorExtent.height),
-  });
 
-  return (
-    <View
-      testID="preview-area"
-      onLayout={(event) => setAreaSize(event.nativeEvent.layout)}
-      style={[styles.area, { minHeight: MIN_PREVIEW_HEIGHT + selectorExtent.height }]}
-    >
+  function renderContent(areaSize: Size) {
+    const previewSize = computeBoundingSize(session.source, {
+      width: Math.max(0, areaSize.width - selectorExtent.width),
+      height: Math.max(0, areaSize.height - selectorExtent.height),
+    });
+    return (
       <View style={[styles.content, isSelectorBeside && styles.sideBySide]}>
         <View style={[styles.preview, previewSize]}>{renderPreview(previewSize)}</View>
         <FrameSelector
@@ -57,7 +52,13 @@ export function PreviewArea({
           height={isSelectorBeside ? previewSize.height : SELECTOR_ROW_HEIGHT}
         />
       </View>
-    </View>
+    );
+  }
+
+  return (
+    <MeasuredArea minHeight={MIN_PREVIEW_HEIGHT + selectorExtent.height}>
+      {renderContent}
+    </MeasuredArea>
   );
 }
 
@@ -71,15 +72,7 @@ function computeBoundingSize(source: Size, maxSize: Size): Size {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1 },
-  // Absolute, so that content which is sized from the area never changes the size of the area.
-  content: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SELECTOR_GAP,
-  },
+  content: { alignItems: 'center', justifyContent: 'center', gap: SELECTOR_GAP },
   sideBySide: { flexDirection: 'row' },
   preview: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import type { FrameLayout } from '../../../../modules/transcoder/contract';
 import type { Frame } from '../../../model/export-options';
 import { computeVideoLayout } from '../../../planner/frame-layout';
 import type { Size } from '../../../planner/resolution-tier';
+import { computeFitScale } from '../../../planner/resolution-tier';
 
 /**
  * Returns the planner's layout for `frame`, scaled to fit `maxSize`, with every length in points.
@@ -14,7 +15,8 @@ export function computePreviewLayout(source: Size, frame: Frame, maxSize: Size):
     dimensionMultiple: 2,
     canUpscale: true,
   });
-  const scale = Math.min(maxSize.width / layout.canvasWidth, maxSize.height / layout.canvasHeight);
+  const canvasSize = { width: layout.canvasWidth, height: layout.canvasHeight };
+  const scale = computeFitScale(canvasSize, maxSize);
 
   return {
     ...layout,

@@ -99,7 +99,7 @@ function PlayerControls({ playback }: { playback: PlaybackController }) {
       <IconButton
         variant="media"
         icon={isPlaying ? Pause : Play}
-        label={isPlaying ? strings.editor.preview.pause : strings.editor.preview.play}
+        label={isPlaying ? strings.common.pause : strings.common.play}
         isFilled
         onPress={() => playback.togglePlayback()}
       />

@@ -1,10 +1,8 @@
-import { MS_PER_SECOND } from '../../../model/units';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../../model/units';
 import type { TimeRange } from '../../../planner/clip-ranges';
 import { formatDecimal, formatDuration } from '../../../ui/formatters';
 
 const TIMECODE_PRECISION_MS = 100;
-const MS_PER_MINUTE = 60 * MS_PER_SECOND;
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 /** The text of each input of the exact-time sheet. */
 export interface TimeFields {
