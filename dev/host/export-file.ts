@@ -8,7 +8,7 @@ import { createHeadlessServices } from './headless-services';
 import { openSqliteDatabase } from './sqlite-database';
 import { createFfmpegTranscoder } from './transcoder/ffmpeg-transcoder';
 import { assertSourceExists } from './transcoder/media-source';
-import type { Transcoder } from '../../modules/transcoder/contract';
+import type { MediaInfo, Transcoder } from '../../modules/transcoder/contract';
 import { waitForAbort } from '../../src/jobs/cancellation';
 import { createQueuedJob } from '../../src/jobs/draft';
 import { importSource } from '../../src/jobs/import-source';
@@ -75,6 +75,11 @@ export async function exportFile(request: ExportFileRequest): Promise<ExportedFi
   }
 }
 
+export function applyDefaultOptions(source: MediaInfo, options: ExportFileOptions): ExportOptions {
+  const durationMs = source.kind === 'video' ? source.durationMs : 0;
+  return { ...createDefaultOptions(INITIAL_SETTINGS, options.mode, durationMs), ...options };
+}
+
 async function importJob(
   services: Services,
   inputPath: string,
@@ -86,9 +91,7 @@ async function importJob(
   await symlink(path.resolve(inputPath), fileURLToPath(pickedUri));
 
   const imported = await importSource(services, pickedUri, getSourceKind(options.mode));
-  const durationMs = imported.source.kind === 'video' ? imported.source.durationMs : 0;
-  const defaultOptions = createDefaultOptions(INITIAL_SETTINGS, options.mode, durationMs);
-  return createQueuedJob({ ...imported, options: { ...defaultOptions, ...options } });
+  return createQueuedJob({ ...imported, options: applyDefaultOptions(imported.source, options) });
 }
 
 /** Reports a name conflict before the encode, instead of after it. */

@@ -1,12 +1,8 @@
 import type { FrameLayout } from '../../../modules/transcoder/contract';
+import type { Size } from '../../../src/planner/resolution-tier';
 
 /** The blur removes all detail, so it is computed on a canvas this many times smaller a side. */
 const DOWNSCALE_FACTOR = 8;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface BlurGeometry {
   /** The centre part of the content that has the aspect ratio of the canvas. */

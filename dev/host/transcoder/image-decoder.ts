@@ -2,10 +2,10 @@ import decodeHeic from 'heic-decode';
 import { readFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 
-import type { Size } from './blur-geometry';
 import { convertFromHeifTags, convertFromIccProfile } from './image-color';
 import { openImageFile, type ImageSource } from './image-source';
 import { TranscoderError } from './transcoder-error';
+import type { Size } from '../../../src/planner/resolution-tier';
 
 /** Resolves with upright sRGB pixels of exactly `size`, 3 bytes each, flattened on white. */
 export async function decodeImage(source: ImageSource, size: Size): Promise<Buffer> {

@@ -1,9 +1,9 @@
-import type { Size } from './blur-geometry';
 import { writeJpeg } from './image-canvas';
 import { decodeImage, openRgbPixels } from './image-decoder';
 import { probeSource } from './media-source';
 import { extractVideoThumbnails } from './video-thumbnails';
 import type { ThumbnailRequest } from '../../../modules/transcoder/contract';
+import type { Size } from '../../../src/planner/resolution-tier';
 
 const JPEG_QUALITY = 0.85;
 

@@ -1,7 +1,8 @@
-import { computeBlurGeometry, type Size } from './blur-geometry';
+import { computeBlurGeometry } from './blur-geometry';
 import { buildBt709Filters, buildTagFilter } from './color-filters';
 import { BT709, type ColorSpace } from './color-space';
 import type { FrameLayout } from '../../../modules/transcoder/contract';
+import type { Size } from '../../../src/planner/resolution-tier';
 
 /**
  * A frame this late still counts as on time. Containers round timestamps and cameras jitter, which

@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 
-import type { Size } from './blur-geometry';
 import { runFfmpegWithColorTable } from './color-table';
 import { buildInputArguments } from './ffmpeg-arguments';
 import { readPackets } from './ffprobe-report';
@@ -8,6 +7,7 @@ import { buildConversionFilters, buildSelectionFilters } from './video-filters';
 import type { VideoSource } from './video-source';
 import type { ThumbnailRequest } from '../../../modules/transcoder/contract';
 import { MS_PER_SECOND } from '../../../src/model/units';
+import type { Size } from '../../../src/planner/resolution-tier';
 
 const MAX_PROCESS_COUNT = 4;
 
