@@ -3,16 +3,22 @@ import { mkdir } from 'node:fs/promises';
 
 import { parseCaptureOptions, type CaptureOptions } from './screenshots/capture-options';
 import { editorScenarios } from './screenshots/editor-scenarios';
+import { historyScenarios } from './screenshots/history-scenarios';
 import { homeScenarios } from './screenshots/home-scenarios';
-import { jobScenarios } from './screenshots/job-scenarios';
+import { progressScenarios } from './screenshots/progress-scenarios';
+import { resultScenarios } from './screenshots/result-scenarios';
 import { runScenario } from './screenshots/run-scenario';
 import { getChromiumLaunchOptions } from '../dev/automation/chromium';
 import { exitUnlessFfmpegIsInstalled } from '../dev/host/ffmpeg-check';
 import { startMetro } from '../dev/host/metro-process';
 
-const SCENARIOS = [homeScenarios, editorScenarios, jobScenarios].flatMap((scenarios) =>
-  Object.entries(scenarios),
-);
+const SCENARIOS = [
+  homeScenarios,
+  historyScenarios,
+  editorScenarios,
+  progressScenarios,
+  resultScenarios,
+].flatMap((scenarios) => Object.entries(scenarios));
 
 async function runScenarios(options: CaptureOptions, metroUrl: string): Promise<void> {
   const scenarios = SCENARIOS.filter(([name]) => options.filter.test(name));

@@ -1,11 +1,10 @@
-/**
- * Parses every Swift file under a directory, which defaults to `modules`, and fails on a syntax
- * error. It needs no Swift toolchain and checks no types.
- */
+// Fails on a syntax error in any Swift file. It needs no Swift toolchain and checks no types.
 import swiftLanguage from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
+const SOURCE_DIRECTORY = 'modules';
 
 /** The parser recovers by wrapping tokens in an `ERROR` node, or by inserting an empty token. */
 function findErrorNodes(node: SgNode): SgNode[] {
@@ -25,12 +24,11 @@ function findSyntaxErrors(filePath: string): string[] {
 
 registerDynamicLanguage({ swift: swiftLanguage });
 
-const sourceDirectory = process.argv[2] ?? 'modules';
-const filePaths = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
+const filePaths = readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
   .filter((relativePath) => relativePath.endsWith('.swift'))
-  .map((relativePath) => path.join(sourceDirectory, relativePath));
+  .map((relativePath) => path.join(SOURCE_DIRECTORY, relativePath));
 if (filePaths.length === 0) {
-  throw new Error(`sourceDirectory (${sourceDirectory}) contains no Swift file`);
+  throw new Error(`SOURCE_DIRECTORY (${SOURCE_DIRECTORY}) contains no Swift file`);
 }
 
 const syntaxErrors = filePaths.flatMap(findSyntaxErrors);

@@ -1,4 +1,3 @@
-import { historyScenarios } from './history-scenarios';
 import type { Scenarios } from './scenario';
 import { strings } from '../../src/ui/strings';
 
@@ -133,6 +132,4 @@ export const homeScenarios: Scenarios = {
     await page.getByText(root.launchFailedTitle).waitFor();
     await captureScreen('launch-failure');
   },
-
-  ...historyScenarios,
 };
