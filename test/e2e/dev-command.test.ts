@@ -53,15 +53,26 @@ test.describe('npm run dev', () => {
     }
   });
 
-  test('prints one URL, and leaves no process after Ctrl-C during an export', async ({ page }) => {
+  test('prints only the URL that shows the app', async ({ page }) => {
+    const command = await startDevCommand();
+
+    await page.goto(command.url);
+
+    await expect(
+      page.frameLocator('iframe').getByRole('button', { name: 'History' }),
+    ).toBeVisible();
+    expect(command.stdout.match(URL_PATTERN)).toEqual([command.url]);
+  });
+
+  test('ends every process without an error after Ctrl-C during an export', async ({ page }) => {
     const command = await startDevCommand();
     const phone = await exportPhotoSample(page, command.url, 'Photo to Video');
     await phone.getByRole('button', { name: 'Hide progress' }).waitFor();
     await expect.poll(listDevProcessCommands).toContain('ffmpeg');
 
-    await stopDevCommand('SIGINT');
+    process.kill(-devProcess.pid, 'SIGINT');
 
-    expect(command.stdout.match(URL_PATTERN)).toEqual([command.url]);
+    await expect.poll(listDevProcessCommands).toEqual([]);
     expect(command.stderr).toBe('');
   });
 

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { test } from './support/fixtures';
 import {
-  exportAndWait,
+  runExport,
   getHeading,
   getRadio,
   pickSmallVideo,
@@ -21,7 +21,7 @@ test('Status Clips splits a trimmed file from disk into ordered clips', async ({
   await setTrimTime(app, 'Start', '0:05');
   await setTrimTime(app, 'End', '1:15');
 
-  await exportAndWait(app);
+  await runExport(app);
 
   await expect(getHeading(app, '3 clips are ready')).toBeVisible();
   const clipPaths = await saveToGallery(app);
@@ -44,7 +44,7 @@ test('One Full Video ends where the end handle was dragged to', async ({ app, pa
   await page.mouse.move(middleX, endBox.y + endBox.height / 2, { steps: 40 });
   await page.mouse.up();
 
-  await exportAndWait(app);
+  await runExport(app);
 
   const [durationS] = await readDurationsS(await saveToGallery(app));
   expect(durationS).toBeGreaterThan(9);
@@ -56,7 +56,7 @@ test('One Full Video converts the HDR sample to standard video', async ({ app, p
   await expect(page.getByText('Will convert to standard video')).toBeVisible();
   await setTrimTime(app, 'End', '0:01');
 
-  await exportAndWait(app);
+  await runExport(app);
 
   const [videoPath] = await saveToGallery(app);
   expect((await probeVideo(videoPath)).video).toMatchObject({
@@ -68,7 +68,7 @@ test('One Full Video converts the HDR sample to standard video', async ({ app, p
 test('Sharp Photo scales the 6000 × 4000 sample to 3840 × 2560', async ({ app }) => {
   await app.pickSample('photo', 'photo');
 
-  await exportAndWait(app);
+  await runExport(app);
 
   const [photoPath] = await saveToGallery(app);
   expect(await sharp(photoPath).metadata()).toMatchObject({
@@ -83,7 +83,7 @@ test('Photo to Video applies the chosen length and frame', async ({ app }) => {
   await getRadio(app, /^5 s/).click();
   await getRadio(app, 'Blurred fill').click();
 
-  await exportAndWait(app);
+  await runExport(app);
 
   const [videoPath] = await saveToGallery(app);
   expect(await probeVideo(videoPath)).toMatchObject({

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { exportAndWait, getHeading } from './support/user-actions';
+import { runExport, getHeading } from './support/user-actions';
 
 const isRemoteUrl = (url) => url.hostname !== '127.0.0.1';
 
@@ -22,7 +22,7 @@ test('acceptance check 11: a fresh offline install shows empty History and expor
   await expect(page.getByText('Pick a video or photo to begin.')).toBeVisible();
   await app.getButton('Get started').click();
   await app.pickSample('photo', 'photo');
-  await exportAndWait(app);
+  await runExport(app);
 
   await expect(getHeading(app, 'Your photo is ready')).toBeVisible();
   expect(remoteUrls).toEqual([]);

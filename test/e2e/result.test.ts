@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { exportAndWait, getRadio, pickSmallVideo } from './support/user-actions';
+import { runExport, getRadio, pickSmallVideo } from './support/user-actions';
 import { probeVideo } from '../media/support/probes';
 
 test.beforeEach(async ({ app }) => {
   await app.launchApp();
   await pickSmallVideo(app, 'clips', 40);
   await getRadio(app, '30 s').click();
-  await exportAndWait(app);
+  await runExport(app);
 });
 
 test('the viewer plays the tapped clip', async ({ app, page }) => {

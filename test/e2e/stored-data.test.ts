@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 
 import { test } from './support/fixtures';
 import {
-  exportAndWait,
+  runExport,
   getHeading,
   getRadio,
   listAppFileNames,
@@ -15,7 +15,7 @@ test.beforeEach(({ app }) => app.launchApp());
 
 test('History opens an export after a relaunch', async ({ app }) => {
   await pickSmallVideo(app, 'full', 2);
-  await exportAndWait(app);
+  await runExport(app);
 
   await app.launchApp();
   await app.getButton('History').click();
@@ -26,7 +26,7 @@ test('History opens an export after a relaunch', async ({ app }) => {
 
 test('acceptance check 10: deleting from History keeps the gallery copy', async ({ app, page }) => {
   await pickSmallVideo(app, 'full', 2);
-  await exportAndWait(app);
+  await runExport(app);
   const [galleryPath] = await saveToGallery(app);
   await app.launchApp('/history');
 

@@ -3,7 +3,7 @@ import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 
 import { generateHdrBars } from './support/color-bars';
-import { exportAll, exportOne } from './support/exports';
+import { exportOutputs, exportSingleOutput } from './support/exports';
 import { createQuadrantImage, writeImage } from './support/image-sources';
 import {
   countBlackPixels,
@@ -27,12 +27,12 @@ import { needsConversion } from '../../src/planner/plan-video';
 
 it('acceptance check 1: splits 3:10 into clip-01 to clip-04 of 60, 60, 60 and 10 s', async () => {
   const source = await generateVideo({
-    picture: buildFrameCounter(),
-    sound: STEREO_TONE,
+    videoGraph: buildFrameCounter(),
+    audioGraph: STEREO_TONE,
     durationS: 190,
   });
 
-  const clips = await exportAll(source, { mode: 'clips', clipLengthS: 60 });
+  const clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 60 });
 
   expect(clips.map((clip) => path.parse(clip).name)).toEqual([
     'clip-01',
@@ -45,13 +45,13 @@ it('acceptance check 1: splits 3:10 into clip-01 to clip-04 of 60, 60, 60 and 10
 
 it('acceptance check 2: fits 5:00 of 4K in 16,777,216 bytes', async () => {
   const segment = await generateVideo({
-    picture: buildNoise('3840x2160', 2),
+    videoGraph: buildNoise('3840x2160', 2),
     durationS: 4,
     outputArguments: ['-preset', 'ultrafast', '-crf', '35'],
   });
   const source = await repeatVideo(segment, 300);
 
-  const output = await probeVideo(await exportOne(source, { mode: 'full', quality: 16 }));
+  const output = await probeVideo(await exportSingleOutput(source, { mode: 'full', quality: 16 }));
 
   expect(output.sizeBytes).toBeLessThanOrEqual(16_777_216);
   expect(output.durationS).toBe(300);
@@ -69,7 +69,7 @@ describe('acceptance check 4: HDR conversion at Best', () => {
 
   beforeAll(async () => {
     source = await generateHdrBars(signals, 'arib-std-b67', '3840x2160');
-    output = await exportOne(source, { mode: 'full', quality: 'best' });
+    output = await exportSingleOutput(source, { mode: 'full', quality: 'best' });
   });
 
   it('meets the condition of the badge', async () => {
@@ -105,12 +105,16 @@ describe('acceptance check 4: HDR conversion at Best', () => {
 
 it('acceptance check 5: trims 2:00 to the 45 s that start at 0:30', async () => {
   const source = await generateVideo({
-    picture: buildFrameCounter(),
-    sound: STEREO_TONE,
+    videoGraph: buildFrameCounter(),
+    audioGraph: STEREO_TONE,
     durationS: 120,
   });
 
-  const output = await exportOne(source, { mode: 'full', trimStartMs: 30_000, trimEndMs: 75_000 });
+  const output = await exportSingleOutput(source, {
+    mode: 'full',
+    trimStartMs: 30_000,
+    trimEndMs: 75_000,
+  });
 
   const frameIndexes = await readFrameIndexes(output);
   expect((await probeVideo(output)).durationS).toBe(45);
@@ -121,8 +125,8 @@ describe('acceptance check 6: blurred fill of a landscape video', () => {
   let frame;
 
   beforeAll(async () => {
-    const source = await generateVideo({ picture: buildQuadrants('960x540'), durationS: 1 });
-    frame = await readFirstFrame(await exportOne(source, { mode: 'full', frame: 'blur' }));
+    const source = await generateVideo({ videoGraph: buildQuadrants('960x540'), durationS: 1 });
+    frame = await readFirstFrame(await exportSingleOutput(source, { mode: 'full', frame: 'blur' }));
   });
 
   it('is 1080×1920', () => {
@@ -148,7 +152,7 @@ describe('acceptance check 6: blurred fill of a landscape video', () => {
 it('acceptance check 7: exports a 6000×4000 photo as a 3840×2560 JPEG', async () => {
   const source = await writeImage(createQuadrantImage(6000, 4000));
 
-  const output = await exportOne(source, { mode: 'photo' });
+  const output = await exportSingleOutput(source, { mode: 'photo' });
 
   expect(await sharp(output).metadata()).toMatchObject({
     format: 'jpeg',
@@ -160,7 +164,7 @@ it('acceptance check 7: exports a 6000×4000 photo as a 3840×2560 JPEG', async 
 it('acceptance check 8: turns a photo into a 10 s 1080p MP4 without audio', async () => {
   const source = await writeImage(createQuadrantImage(3200, 1800));
 
-  const output = await exportOne(source, { mode: 'photoVideo', photoVideoS: 10 });
+  const output = await exportSingleOutput(source, { mode: 'photoVideo', photoVideoS: 10 });
 
   expect(await probeVideo(output)).toMatchObject({
     durationS: 10,

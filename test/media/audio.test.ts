@@ -1,4 +1,4 @@
-import { exportAll, exportClip, exportOne } from './support/exports';
+import { exportOutputs, exportClip, exportSingleOutput } from './support/exports';
 import { setUnknownCodec } from './support/file-edits';
 import { readFrameIndexes } from './support/pixels';
 import { findSoundRangesMs, measureLevel, probeVideo, readDurationsS } from './support/probes';
@@ -8,10 +8,13 @@ import { buildFrameCounter, generateVideo, STEREO_TONE } from './support/video-s
 const TWO_TRACK_ARGUMENTS = ['-map', '0', '-map', '1', '-map', '1', '-ac:a:0', '1'];
 
 it('uses the first audio track when the second cannot be decoded', async () => {
-  const source = await generateVideo({ sound: STEREO_TONE, outputArguments: TWO_TRACK_ARGUMENTS });
+  const source = await generateVideo({
+    audioGraph: STEREO_TONE,
+    outputArguments: TWO_TRACK_ARGUMENTS,
+  });
   await setUnknownCodec(source, ['mp4a', 'esds']);
 
-  const output = await exportOne(source, { mode: 'full' });
+  const output = await exportSingleOutput(source, { mode: 'full' });
 
   expect((await probeVideo(output)).audioStreams).toMatchObject([{ channels: 1 }]);
   expect(await findSoundRangesMs(output)).toBeNear([[0, 2000]], 50);
@@ -19,7 +22,7 @@ it('uses the first audio track when the second cannot be decoded', async () => {
 
 it('skips a disabled audio track', async () => {
   const source = await generateVideo({
-    sound: STEREO_TONE,
+    audioGraph: STEREO_TONE,
     outputArguments: [
       ...TWO_TRACK_ARGUMENTS,
       ...['-disposition:a:0', '0', '-disposition:a:1', 'default'],
@@ -32,7 +35,9 @@ it('skips a disabled audio track', async () => {
 });
 
 it('plays the centre channel of 5.1 at an equal level left and right', async () => {
-  const source = await generateVideo({ sound: `aevalsrc='0.9*sin(2*PI*440*t)',pan=5.1|FC=c0` });
+  const source = await generateVideo({
+    audioGraph: `aevalsrc='0.9*sin(2*PI*440*t)',pan=5.1|FC=c0`,
+  });
 
   const clip = await exportClip(source);
 
@@ -43,7 +48,7 @@ it('plays the centre channel of 5.1 at an equal level left and right', async () 
 
 it('does not clip when every channel of 5.1 is loud', async () => {
   const source = await generateVideo({
-    sound: `aevalsrc='0.9*sin(2*PI*440*t)':channel_layout=5.1`,
+    audioGraph: `aevalsrc='0.9*sin(2*PI*440*t)':channel_layout=5.1`,
   });
 
   const clip = await exportClip(source);
@@ -53,12 +58,12 @@ it('does not clip when every channel of 5.1 is loud', async () => {
 
 it('converts 8 kHz PCM to 48 kHz AAC-LC', async () => {
   const source = await generateVideo({
-    sound: 'sine=sample_rate=8000',
+    audioGraph: 'sine=sample_rate=8000',
     outputArguments: ['-c:a', 'pcm_s16le'],
     fileName: 'source.mov',
   });
 
-  const output = await exportOne(source, { mode: 'full' });
+  const output = await exportSingleOutput(source, { mode: 'full' });
 
   expect((await probeVideo(output)).audioStreams).toMatchObject([
     { codec_name: 'aac', profile: 'LC', channels: 1, sample_rate: 48_000 },
@@ -72,9 +77,9 @@ it('exports a source without audio at its full duration, without an audio track'
 });
 
 it.each(['clips', 'full'])('writes no audio track for a muted job in mode %s', async (mode) => {
-  const source = await generateVideo({ sound: STEREO_TONE });
+  const source = await generateVideo({ audioGraph: STEREO_TONE });
 
-  const output = await exportOne(source, { mode, isMuted: true });
+  const output = await exportSingleOutput(source, { mode, isMuted: true });
 
   expect((await probeVideo(output)).audioStreams).toEqual([]);
 });
@@ -84,12 +89,12 @@ describe('35 s of video with 5 s of audio', () => {
 
   beforeAll(async () => {
     const source = await generateVideo({
-      picture: buildFrameCounter(),
+      videoGraph: buildFrameCounter(),
       durationS: 35,
-      sound: STEREO_TONE,
-      soundDurationS: 5,
+      audioGraph: STEREO_TONE,
+      audioDurationS: 5,
     });
-    clips = await exportAll(source, { mode: 'clips', clipLengthS: 30 });
+    clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 30 });
   });
 
   it('keeps the full duration', async () => {
@@ -107,12 +112,12 @@ describe('5 s of video with 35 s of audio', () => {
 
   beforeAll(async () => {
     const source = await generateVideo({
-      picture: buildFrameCounter(),
+      videoGraph: buildFrameCounter(),
       durationS: 5,
-      sound: STEREO_TONE,
-      soundDurationS: 35,
+      audioGraph: STEREO_TONE,
+      audioDurationS: 35,
     });
-    clips = await exportAll(source, { mode: 'clips', clipLengthS: 30 });
+    clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 30 });
   });
 
   it('keeps the full duration', async () => {

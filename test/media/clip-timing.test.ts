@@ -1,4 +1,4 @@
-import { exportAll, exportClip } from './support/exports';
+import { exportOutputs, exportClip } from './support/exports';
 import { readFrameIndexes } from './support/pixels';
 import { findSoundRangesMs, probeVideo, readDurationsS } from './support/probes';
 import { buildFrameCounter, generateVideo, STEREO_TONE } from './support/video-sources';
@@ -12,11 +12,11 @@ describe('clips of a 30 fps frame counter with a beep every 10 s, trimmed from 5
 
   beforeAll(async () => {
     const source = await generateVideo({
-      picture: buildFrameCounter(),
-      sound: `aevalsrc='0.5*sin(2*PI*1000*t)*lt(mod(t,10),0.1)':sample_rate=44100`,
+      videoGraph: buildFrameCounter(),
+      audioGraph: `aevalsrc='0.5*sin(2*PI*1000*t)*lt(mod(t,10),0.1)':sample_rate=44100`,
       durationS: 75,
     });
-    clips = await exportAll(source, { mode: 'clips', clipLengthS: 30, trimStartMs: 5100 });
+    clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 30, trimStartMs: 5100 });
   });
 
   it('neither lose nor repeat a frame', async () => {
@@ -42,12 +42,12 @@ describe('clips of a 30 fps frame counter with a beep every 10 s, trimmed from 5
 
 it.each([44_100, 48_000])('cuts 29.97 fps with %i Hz AAC at exactly 60 s', async (sampleRateHz) => {
   const source = await generateVideo({
-    picture: buildFrameCounter('30000/1001'),
-    sound: `sine=sample_rate=${sampleRateHz}`,
+    videoGraph: buildFrameCounter('30000/1001'),
+    audioGraph: `sine=sample_rate=${sampleRateHz}`,
     durationS: 120.5,
   });
 
-  const clips = await exportAll(source, { mode: 'clips', clipLengthS: 60 });
+  const clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 60 });
 
   expect(await readDurationsS(clips)).toEqual([60, 60]);
 });
@@ -55,15 +55,15 @@ it.each([44_100, 48_000])('cuts 29.97 fps with %i Hz AAC at exactly 60 s', async
 it.each([
   [60.999, [60]],
   [61, [60, 1]],
-])('splits a source of %d s into clips of %j s', async (soundDurationS, expectedDurationsS) => {
+])('splits a source of %d s into clips of %j s', async (audioDurationS, expectedDurationsS) => {
   const source = await generateVideo({
-    picture: buildFrameCounter('10'),
-    sound: STEREO_TONE,
+    videoGraph: buildFrameCounter('10'),
+    audioGraph: STEREO_TONE,
     durationS: 60.9,
-    soundDurationS,
+    audioDurationS,
   });
 
-  const clips = await exportAll(source, { mode: 'clips', clipLengthS: 60 });
+  const clips = await exportOutputs(source, { mode: 'clips', clipLengthS: 60 });
 
   expect(await readDurationsS(clips)).toEqual(expectedDurationsS);
 });
@@ -77,7 +77,7 @@ it.each([
   'starts at the chosen frame of %s with a keyframe every 20 s',
   async (_format, fileName, formatArguments) => {
     const source = await generateVideo({
-      picture: buildFrameCounter(),
+      videoGraph: buildFrameCounter(),
       durationS: 45,
       outputArguments: ['-g', '600', '-sc_threshold', '0', ...formatArguments],
       fileName,
@@ -90,7 +90,7 @@ it.each([
 );
 
 it('starts with the frame on screen when the trim falls between two frames', async () => {
-  const source = await generateVideo({ picture: buildFrameCounter(), durationS: 3 });
+  const source = await generateVideo({ videoGraph: buildFrameCounter(), durationS: 3 });
 
   const clip = await exportClip(source, { trimStartMs: 1025, trimEndMs: 2025 });
 
@@ -98,7 +98,7 @@ it('starts with the frame on screen when the trim falls between two frames', asy
 });
 
 it('keeps every second frame of a 60 fps source', async () => {
-  const source = await generateVideo({ picture: buildFrameCounter('60'), durationS: 1 });
+  const source = await generateVideo({ videoGraph: buildFrameCounter('60'), durationS: 1 });
 
   const clip = await exportClip(source);
 
@@ -110,7 +110,7 @@ describe('a 1080×2400 screen recording without frames from 1 s to 11 s and from
 
   beforeAll(async () => {
     source = await generateVideo({
-      picture: `${buildFrameCounter()},select='lt(mod(n,330),30)',scale=1080:2400,setsar=1`,
+      videoGraph: `${buildFrameCounter()},select='lt(mod(n,330),30)',scale=1080:2400,setsar=1`,
       durationS: 23,
       outputArguments: ['-fps_mode', 'passthrough', '-preset', 'ultrafast'],
     });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { exportClip, exportOne } from './support/exports';
+import { exportClip, exportSingleOutput } from './support/exports';
 import { setRotationTag } from './support/file-edits';
 import { hashStreams, probeVideo } from './support/probes';
 import { buildNoise, generateVideo, STEREO_TONE } from './support/video-sources';
@@ -13,12 +13,12 @@ describe('a 2 MB source that qualifies for remux, under a 16 MB limit', () => {
 
   beforeAll(async () => {
     source = await generateVideo({
-      picture: buildNoise('640x360'),
-      sound: STEREO_TONE,
+      videoGraph: buildNoise('640x360'),
+      audioGraph: STEREO_TONE,
       durationS: 8,
       outputArguments: ['-b:v', '2M'],
     });
-    output = await exportOne(source, { mode: 'full', quality: 16 });
+    output = await exportSingleOutput(source, { mode: 'full', quality: 16 });
   });
 
   it('grows by at most 10%', async () => {
@@ -35,7 +35,7 @@ describe('a 2 MB source that qualifies for remux, under a 16 MB limit', () => {
 it('keeps the rotation tag in a remux', async () => {
   const source = await setRotationTag(await generateVideo(), 90);
 
-  const output = await exportOne(source, { mode: 'full' });
+  const output = await exportSingleOutput(source, { mode: 'full' });
 
   expect((await probeVideo(output)).video.side_data_list).toEqual([{ rotation: -90 }]);
 });
@@ -45,7 +45,7 @@ describe.each([
   ['a remux', 'full'],
 ])('%s', (_name, mode) => {
   it('writes moov before mdat', async () => {
-    const output = await exportOne(await generateVideo(), { mode });
+    const output = await exportSingleOutput(await generateVideo(), { mode });
 
     const boxTypes = (await readMp4Boxes(output)).map((box) => box.type);
     expect(boxTypes.filter((type) => type !== 'free')).toEqual(['ftyp', 'moov', 'mdat']);
@@ -54,14 +54,14 @@ describe.each([
   it.each([
     ['location', []],
     ['com.apple.quicktime.location.ISO6709', ['-movflags', 'use_metadata_tags']],
-  ])('drops the tag %s', async (tagName, muxerArguments) => {
+  ])('drops the GPS metadata in the tag %s', async (tagName, muxerArguments) => {
     const location = '+48.8584+002.2945/';
     const source = await generateVideo({
       outputArguments: ['-metadata', `${tagName}=${location}`, ...muxerArguments],
       fileName: 'source.mov',
     });
 
-    const output = await exportOne(source, { mode });
+    const output = await exportSingleOutput(source, { mode });
 
     expect((await probeVideo(source)).tags[tagName]).toBe(location);
     expect(JSON.stringify(await probeVideo(output))).not.toContain('location');
@@ -73,9 +73,9 @@ describe('the encoder', () => {
   let packets;
 
   beforeAll(async () => {
-    const picture = `testsrc2=size=320x180:rate=30,negate=enable='gt(t,7)'`;
+    const videoGraph = `testsrc2=size=320x180:rate=30,negate=enable='gt(t,7)'`;
     packets = await readPackets(
-      await exportClip(await generateVideo({ picture, durationS: 12 })),
+      await exportClip(await generateVideo({ videoGraph, durationS: 12 })),
       0,
     );
   });

@@ -2,7 +2,7 @@ import { execFile, spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { setInterval } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { createQuadrantImage } from './support/image-sources';
 import { readFrameIndexes } from './support/pixels';
@@ -19,8 +19,8 @@ let temporaryDirectory;
 
 beforeAll(async () => {
   sourcePath = await generateVideo({
-    picture: buildFrameCounter(),
-    sound: STEREO_TONE,
+    videoGraph: buildFrameCounter(),
+    audioGraph: STEREO_TONE,
     durationS: 35,
   });
 });
@@ -67,15 +67,14 @@ function startScript(flags, { inputName = 'input.mp4', environment = {} } = {}) 
 
 const runScript = (flags, options = {}) => startScript(flags, options).result;
 
-async function waitUntil(isSatisfied) {
-  for await (const checkCondition of setInterval(POLL_INTERVAL_MS, isSatisfied)) {
-    if (checkCondition()) {
-      return;
-    }
+/** Polls, because the script prints nothing when its encode starts. */
+async function waitForEncodeProcess() {
+  while (!listChildProcesses().some((commandLine) => commandLine.includes('libx264'))) {
+    await setTimeout(POLL_INTERVAL_MS);
   }
 }
 
-it('prints the path of each output, and leaves no other file', async () => {
+it('prints the path of each output', async () => {
   const result = await runScript('--mode clips --clip-length-s 30');
 
   expect(result).toEqual({
@@ -83,13 +82,19 @@ it('prints the path of each output, and leaves no other file', async () => {
     stdout: `${resolvePath('out/clip-01.mp4')}\n${resolvePath('out/clip-02.mp4')}\n`,
     stderr: '',
   });
+});
+
+it('leaves no file but the outputs', async () => {
+  await runScript('--mode clips --clip-length-s 30');
+
   expect(listOutputs()).toEqual(['clip-01.mp4', 'clip-02.mp4']);
   expect(listTemporaryFiles()).toEqual([]);
 });
 
 it('leaves the input file unchanged', async () => {
-  await runScript('--mode full');
+  const { exitCode } = await runScript('--mode full');
 
+  expect(exitCode).toBe(0);
   expect((await readFile(resolvePath('input.mp4'))).equals(await readFile(sourcePath))).toBe(true);
 });
 
@@ -182,7 +187,7 @@ it('prints one line when FFmpeg is missing', async () => {
 
 it('leaves no process or file after Ctrl-C during an encode', async () => {
   const { child, result } = startScript('--mode clips --frame blur');
-  await waitUntil(() => listChildProcesses().join().includes('libx264'));
+  await waitForEncodeProcess();
 
   child.kill('SIGINT');
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { exportOne } from './support/exports';
+import { exportSingleOutput } from './support/exports';
 import {
   buildColorTagProperty,
   buildIccProperty,
@@ -12,12 +12,12 @@ import { getCenterColor, readImage } from './support/pixels';
 
 const SRGB_COLOR = [219, 94, 68];
 /** `SRGB_COLOR` in Display P3. */
-const DISPLAY_P3_PICTURE = `color=0xcc664d:size=${HEIC_SIZE}`;
+const DISPLAY_P3_GRAPH = `color=0xcc664d:size=${HEIC_SIZE}`;
 
 const createImage = (color = SRGB_COLOR) => createSolidImage(64, 64, color);
 
 async function exportCenterColor(source) {
-  return getCenterColor(await readImage(await exportOne(source, { mode: 'photo' })));
+  return getCenterColor(await readImage(await exportSingleOutput(source, { mode: 'photo' })));
 }
 
 it.each(['jpg', 'png', 'webp', 'avif', 'gif', 'tiff'])(
@@ -37,14 +37,14 @@ it.each(['jpg', 'avif'])('converts a Display P3 .%s file to sRGB', async (extens
 
 it('converts a HEIC photo with a Display P3 profile to sRGB', async () => {
   const { icc } = await sharp(await writeImage(createImage().withIccProfile('p3'))).metadata();
-  const source = await generateHeic(DISPLAY_P3_PICTURE, [buildIccProperty(icc)]);
+  const source = await generateHeic(DISPLAY_P3_GRAPH, [buildIccProperty(icc)]);
 
   expect(await exportCenterColor(source)).toBeNear(SRGB_COLOR, 4);
 });
 
 it('converts a HEIC photo with Display P3 tags to sRGB', async () => {
   const colorTags = buildColorTagProperty({ primariesCode: 12, transferCode: 13 });
-  const source = await generateHeic(DISPLAY_P3_PICTURE, [colorTags]);
+  const source = await generateHeic(DISPLAY_P3_GRAPH, [colorTags]);
 
   expect(await exportCenterColor(source)).toBeNear(SRGB_COLOR, 4);
 });
@@ -59,7 +59,7 @@ it('tone-maps the reference white of a PQ photo', async () => {
 it('converts CMYK to sRGB', async () => {
   const source = await writeImage(createImage().toColorspace('cmyk').withIccProfile('cmyk'));
 
-  const output = await exportOne(source, { mode: 'photo' });
+  const output = await exportSingleOutput(source, { mode: 'photo' });
 
   expect(await sharp(output).metadata()).toMatchObject({ space: 'srgb', channels: 3 });
   // The source's own conversion to a print gamut is lossy.
@@ -84,12 +84,12 @@ it.each([
   expect(await exportCenterColor(source)).toBeNear(expectedColor, 2);
 });
 
-it('copies no location or other metadata', async () => {
+it('copies no GPS location or other metadata', async () => {
   const gpsTags = { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' };
   const xmp = '<x:xmpmeta xmlns:x="adobe:ns:meta/"/>';
   const source = await writeImage(createImage().withExif({ IFD3: gpsTags }).withXmp(xmp));
 
-  const metadata = await sharp(await exportOne(source, { mode: 'photo' })).metadata();
+  const metadata = await sharp(await exportSingleOutput(source, { mode: 'photo' })).metadata();
 
   expect(await sharp(source).metadata()).toHaveProperty('exif');
   expect(metadata).not.toHaveProperty('exif');

@@ -1,4 +1,4 @@
-import { exportOne } from './support/exports';
+import { exportSingleOutput } from './support/exports';
 import { buildRotationProperty, generateHeic, HEIC_SIZE } from './support/heic-source';
 import { createQuadrantImage, createSolidImage, writeImage } from './support/image-sources';
 import {
@@ -17,7 +17,7 @@ import {
 import { buildQuadrants } from './support/video-sources';
 
 async function exportPhoto(source, frame = 'original') {
-  return readImage(await exportOne(source, { mode: 'photo', frame }));
+  return readImage(await exportSingleOutput(source, { mode: 'photo', frame }));
 }
 
 it.each([
@@ -108,7 +108,7 @@ describe('a photo with blurred fill', () => {
 it('turns a small rotated photo into an upright 1080p video with the same colours', async () => {
   const source = await writeImage(createQuadrantImage(120, 80).withMetadata({ orientation: 6 }));
 
-  const output = await exportOne(source, { mode: 'photoVideo', photoVideoS: 5 });
+  const output = await exportSingleOutput(source, { mode: 'photoVideo', photoVideoS: 5 });
 
   const frame = await readFirstFrame(output);
   expect([frame.width, frame.height]).toEqual([1080, 1620]);

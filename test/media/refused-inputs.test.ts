@@ -1,6 +1,6 @@
 import { readdir, writeFile } from 'node:fs/promises';
 
-import { exportAll } from './support/exports';
+import { exportOutputs } from './support/exports';
 import {
   eraseSamples,
   setJpegHeaderSize,
@@ -25,7 +25,7 @@ async function generateTruncatedVideo(options = {}) {
 }
 
 function generateAudio(outputArguments) {
-  return generateVideo({ picture: 'color=rate=1/2', sound: STEREO_TONE, outputArguments });
+  return generateVideo({ videoGraph: 'color=rate=1/2', audioGraph: STEREO_TONE, outputArguments });
 }
 
 const generatePhoto = () => writeImage(createQuadrantImage(1200, 800));
@@ -74,18 +74,18 @@ it.each([
 
 it.each([
   ['videoTooShort', { durationS: 0.9 }],
-  ['videoTooLong', { picture: 'color=size=16x16:rate=1/60', durationS: 21_660 }],
-  ['videoTooLarge', { picture: 'color=size=8194x16:rate=1' }],
+  ['videoTooLong', { videoGraph: 'color=size=16x16:rate=1/60', durationS: 21_660 }],
+  ['videoTooLarge', { videoGraph: 'color=size=8194x16:rate=1' }],
 ])('refuses a video with %s', async (violation, sourceOptions) => {
   const source = await generateVideo(sourceOptions);
 
-  await expect(exportAll(source, { mode: 'clips' })).rejects.toMatchObject({ violation });
+  await expect(exportOutputs(source, { mode: 'clips' })).rejects.toMatchObject({ violation });
 });
 
 it('refuses a 900-megapixel photo by its header alone', async () => {
   const source = await setJpegHeaderSize(await generatePhoto(), 30_000, 30_000);
 
-  await expect(exportAll(source, { mode: 'photo' })).rejects.toMatchObject({
+  await expect(exportOutputs(source, { mode: 'photo' })).rejects.toMatchObject({
     violation: 'photoTooLarge',
   });
 });

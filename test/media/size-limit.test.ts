@@ -1,12 +1,14 @@
-import { exportOne } from './support/exports';
+import { exportSingleOutput } from './support/exports';
 import { probeVideo } from './support/probes';
 import { buildNoise, generateVideo, repeatVideo } from './support/video-sources';
 import { createFfmpegTranscoder } from '../../dev/host/transcoder/ffmpeg-transcoder';
 
 it('encodes 3 s at no more than 10 Mbps under a 100 MB limit', async () => {
-  const source = await generateVideo({ picture: buildNoise('1920x1080'), durationS: 3 });
+  const source = await generateVideo({ videoGraph: buildNoise('1920x1080'), durationS: 3 });
 
-  const { video } = await probeVideo(await exportOne(source, { mode: 'full', quality: 100 }));
+  const { video } = await probeVideo(
+    await exportSingleOutput(source, { mode: 'full', quality: 100 }),
+  );
 
   expect(video.bit_rate).toBeLessThanOrEqual(10_000_000);
   expect(video.bit_rate).toBeGreaterThan(9_000_000);
@@ -19,11 +21,13 @@ describe('15:00 of moving picture under a 16 MB limit', () => {
 
   beforeAll(async () => {
     const segment = await generateVideo({
-      picture: 'testsrc2=size=640x360:rate=30',
+      videoGraph: 'testsrc2=size=640x360:rate=30',
       durationS: 10,
     });
     const source = await repeatVideo(segment, 900);
-    output = await probeVideo(await exportOne(source, { mode: 'full', quality: 16 }, transcoder));
+    output = await probeVideo(
+      await exportSingleOutput(source, { mode: 'full', quality: 16 }, transcoder),
+    );
   });
 
   it('fits', () => {

@@ -1,4 +1,4 @@
-import { exportAll, exportClip, exportOne } from './support/exports';
+import { exportOutputs, exportClip, exportSingleOutput } from './support/exports';
 import { setRotationTag } from './support/file-edits';
 import { createQuadrantImage, writeImage } from './support/image-sources';
 import { probeVideo } from './support/probes';
@@ -8,7 +8,7 @@ let noisySource;
 
 beforeAll(async () => {
   const segment = await generateVideo({
-    picture: buildNoise('1920x1080', 5),
+    videoGraph: buildNoise('1920x1080', 5),
     outputArguments: ['-preset', 'ultrafast', '-crf', '30'],
   });
   noisySource = await repeatVideo(segment, 60);
@@ -26,7 +26,7 @@ describe('Signal', () => {
 
   beforeAll(async () => {
     const options = { mode: 'clips', clipLengthS: 60, targetApp: 'signal', trimEndMs: 31_000 };
-    clips = await Promise.all((await exportAll(noisySource, options)).map(probeVideo));
+    clips = await Promise.all((await exportOutputs(noisySource, options)).map(probeVideo));
   });
 
   it('gets clips of at most 30 s', () => {
@@ -42,7 +42,7 @@ describe('Signal', () => {
   it("gets a photo's video at 720p", async () => {
     const photo = await writeImage(createQuadrantImage(1800, 3200));
 
-    const output = await exportOne(photo, {
+    const output = await exportSingleOutput(photo, {
       mode: 'photoVideo',
       photoVideoS: 5,
       targetApp: 'signal',
@@ -54,9 +54,9 @@ describe('Signal', () => {
 
 describe('Telegram', () => {
   it('gets sides divisible by 4', async () => {
-    const source = await generateVideo({ picture: buildQuadrants('854x482') });
+    const source = await generateVideo({ videoGraph: buildQuadrants('854x482') });
 
-    const output = await exportOne(source, { mode: 'full', targetApp: 'telegram' });
+    const output = await exportSingleOutput(source, { mode: 'full', targetApp: 'telegram' });
 
     expect((await probeVideo(output)).video).toMatchObject({ width: 852, height: 480 });
   });
@@ -64,7 +64,7 @@ describe('Telegram', () => {
   it('gets rotated pixels where any other app gets a remux with a rotation tag', async () => {
     const source = await setRotationTag(await generateVideo(), 90);
 
-    const output = await exportOne(source, { mode: 'full', targetApp: 'telegram' });
+    const output = await exportSingleOutput(source, { mode: 'full', targetApp: 'telegram' });
 
     expect((await probeVideo(output)).video).toMatchObject({
       width: 180,

@@ -15,7 +15,7 @@ function probeMedia(filePath) {
 }
 
 it('describes a video', async () => {
-  const source = await generateVideo({ sound: STEREO_TONE });
+  const source = await generateVideo({ audioGraph: STEREO_TONE });
 
   expect(await probeMedia(source)).toEqual({
     kind: 'video',

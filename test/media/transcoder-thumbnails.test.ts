@@ -48,7 +48,11 @@ describe.each([
 
   beforeAll(async () => {
     const outputArguments = ['-g', '60', ...formatArguments];
-    source = await generateVideo({ picture: buildFrameCounter(), durationS: 12, outputArguments });
+    source = await generateVideo({
+      videoGraph: buildFrameCounter(),
+      durationS: 12,
+      outputArguments,
+    });
   });
 
   async function extractFrameIndexes(timesMs, toleranceMs) {
@@ -72,7 +76,7 @@ describe.each([
 });
 
 describe.each([
-  ['video', async () => setRotationTag(await generateVideo({ picture: buildQuadrants() }), 90)],
+  ['video', async () => setRotationTag(await generateVideo({ videoGraph: buildQuadrants() }), 90)],
   ['photo', () => writeImage(createQuadrantImage(320, 180).withMetadata({ orientation: 6 }))],
 ])('the thumbnail of a rotated 320×180 %s', (_kind, createSource) => {
   it('is upright', async () => {

@@ -21,7 +21,10 @@ it.each([
   [180, [WHITE, BLUE, GREEN, RED], { width: 320, height: 180 }],
   [270, [GREEN, WHITE, RED, BLUE], { width: 180, height: 320 }],
 ])('applies rotation tag %i to the pixels', async (degrees, expectedColors, expectedSize) => {
-  const source = await setRotationTag(await generateVideo({ picture: buildQuadrants() }), degrees);
+  const source = await setRotationTag(
+    await generateVideo({ videoGraph: buildQuadrants() }),
+    degrees,
+  );
 
   const clip = await exportClip(source);
 
@@ -35,7 +38,7 @@ it.each([
 ])(
   'gives 720×576 with 64:45 pixels and rotation tag %i square pixels',
   async (degrees, expectedSize) => {
-    const source = await generateVideo({ picture: `${buildQuadrants('720x576')},setsar=64/45` });
+    const source = await generateVideo({ videoGraph: `${buildQuadrants('720x576')},setsar=64/45` });
     await setRotationTag(source, degrees);
 
     const clip = await exportClip(source);
@@ -49,7 +52,7 @@ it.each([
 
 it('rounds 405×721 to 404×720', async () => {
   const source = await generateVideo({
-    picture: buildQuadrants('405x721'),
+    videoGraph: buildQuadrants('405x721'),
     outputArguments: ['-pix_fmt', 'yuv444p'],
   });
 
@@ -67,7 +70,7 @@ it('keeps the timeline when the frame size changes within the stream', async () 
   const partPaths = await Promise.all(
     ['256x64', '512x128'].map((size) =>
       generateVideo({
-        picture: `${buildFrameCounter('5')},scale=size=${size}`,
+        videoGraph: `${buildFrameCounter('5')},scale=size=${size}`,
         durationS: 1,
         outputArguments: ['-bf', '0'],
         fileName: 'part.h264',
@@ -83,7 +86,10 @@ it('keeps the timeline when the frame size changes within the stream', async () 
 });
 
 it('centres a landscape video between black bars', async () => {
-  const source = await generateVideo({ picture: 'color=white:size=320x180:rate=5', durationS: 1 });
+  const source = await generateVideo({
+    videoGraph: 'color=white:size=320x180:rate=5',
+    durationS: 1,
+  });
 
   const frame = await readFirstFrame(await exportClip(source, { frame: 'bars' }));
 
@@ -92,7 +98,7 @@ it('centres a landscape video between black bars', async () => {
 });
 
 it('fills the background with the centre of the video at 75% brightness', async () => {
-  const source = await generateVideo({ picture: buildQuadrants(), durationS: 1 });
+  const source = await generateVideo({ videoGraph: buildQuadrants(), durationS: 1 });
 
   const frame = await readFirstFrame(await exportClip(source, { frame: 'blur' }));
 
@@ -108,7 +114,10 @@ it('fills the background with the centre of the video at 75% brightness', async 
 });
 
 it.each(['1920x2', '2x1920'])('fills the canvas behind a %s video', async (size) => {
-  const source = await generateVideo({ picture: `color=white:size=${size}:rate=5`, durationS: 1 });
+  const source = await generateVideo({
+    videoGraph: `color=white:size=${size}:rate=5`,
+    durationS: 1,
+  });
 
   const frame = await readFirstFrame(await exportClip(source, { frame: 'blur' }));
 

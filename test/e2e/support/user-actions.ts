@@ -27,7 +27,7 @@ export async function setTrimTime(app: AppDriver, edgeName, timecode) {
   await app.getButton(`Set ${edgeName.toLowerCase()}`).click();
 }
 
-export async function exportAndWait(app: AppDriver) {
+export async function runExport(app: AppDriver) {
   await app.getButton('Export').click();
   await test.expect(getHeading(app, /ready$/)).toBeVisible();
 }

@@ -24,10 +24,10 @@ export function buildColorTagProperty({ primariesCode, transferCode }) {
   return buildBox('colr', 'nclx', [0, primariesCode, 0, transferCode, 0, 6, 0]);
 }
 
-/** `picture` is a filter graph of `HEIC_SIZE`. */
-export async function generateHeic(picture, properties) {
+/** `videoGraph` is a filter graph of `HEIC_SIZE`. */
+export async function generateHeic(videoGraph, properties) {
   const mp4Path = await generateVideo({
-    picture: `${picture},format=yuv420p,setparams=range=tv:colorspace=smpte170m`,
+    videoGraph: `${videoGraph},format=yuv420p,setparams=range=tv:colorspace=smpte170m`,
     outputArguments: ['-c:v', 'libx265', '-crf', '10', '-frames:v', '1'],
   });
   const mp4 = await readFile(mp4Path);

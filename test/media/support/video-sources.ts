@@ -2,9 +2,9 @@ import { probeVideo } from './probes';
 import { createTemporaryPath } from './temporary-files';
 import { runFfmpeg } from '../../../dev/host/transcoder/ffmpeg-process';
 
-// Each picture and each sound is an FFmpeg filter graph.
+// A `videoGraph` or an `audioGraph` is an FFmpeg filter graph without inputs.
 
-export const TEST_PATTERN = 'testsrc2=size=320x180:rate=30';
+const TEST_PATTERN = 'testsrc2=size=320x180:rate=30';
 export const STEREO_TONE = 'sine=frequency=440:sample_rate=48000,aformat=channel_layouts=stereo';
 export const FRAME_COUNTER_BIT_COUNT = 16;
 
@@ -31,17 +31,17 @@ export function buildQuadrants(size = '320x180') {
 
 /** Encodes H.264 and AAC, unless `outputArguments` override that. */
 export async function generateVideo({
-  picture = TEST_PATTERN,
-  sound = null,
+  videoGraph = TEST_PATTERN,
+  audioGraph = null,
   durationS = 2,
-  soundDurationS = durationS,
+  audioDurationS = durationS,
   outputArguments = [],
   fileName = 'source.mp4',
 } = {}) {
   const outputPath = createTemporaryPath(fileName);
   await runFfmpeg([
-    ...['-f', 'lavfi', '-i', `${picture},trim=end=${durationS}`],
-    ...(sound ? ['-f', 'lavfi', '-i', `${sound},atrim=end=${soundDurationS}`] : []),
+    ...['-f', 'lavfi', '-i', `${videoGraph},trim=end=${durationS}`],
+    ...(audioGraph ? ['-f', 'lavfi', '-i', `${audioGraph},atrim=end=${audioDurationS}`] : []),
     ...['-c:v', 'libx264', '-preset', 'superfast', '-pix_fmt', 'yuv420p', '-c:a', 'aac'],
     ...outputArguments,
     outputPath,
