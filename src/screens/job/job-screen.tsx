@@ -14,6 +14,7 @@ import { ResultScreen } from '../result/result-screen';
 import { NotFoundScreen } from '../root/not-found-screen';
 import { getEditorHref } from '../shared/navigation';
 import { useActionRunner } from '../shared/use-action-runner';
+import { useScreenCloser } from '../shared/use-screen-closer';
 
 export function JobScreen() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -26,6 +27,7 @@ function JobStatusScreen({ jobId }: { jobId: string }) {
   const { editor, jobDetails, queue } = useStores();
   const navigation = useNavigation();
   const runAction = useActionRunner();
+  const closeScreen = useScreenCloser();
   const liveDetail = useSnapshot(jobDetails.state).detailsById[jobId];
   // Reopening and deleting change the job before the route closes. The screen must not follow.
   const [frozenDetail, setFrozenDetail] = useState<JobDetail | null>(null);
@@ -66,9 +68,7 @@ function JobStatusScreen({ jobId }: { jobId: string }) {
 
   async function deleteJob(): Promise<void> {
     await queue.deleteJob(jobId);
-    if (navigation.isFocused()) {
-      router.back();
-    }
+    closeScreen();
   }
 
   const isClosing = frozenDetail !== null;

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenCloser } from './use-screen-closer';
 import { IconButton } from '../../ui/components/icon-button';
 import { Text } from '../../ui/components/text';
 import { strings } from '../../ui/strings';
@@ -27,9 +27,11 @@ export function ScreenHeader({
   backLabel = strings.common.back,
   children,
 }: ScreenHeaderProps) {
+  const closeScreen = useScreenCloser();
+
   return (
     <View style={styles.header}>
-      <IconButton icon={backIcon} label={backLabel} onPress={() => router.back()} />
+      <IconButton icon={backIcon} label={backLabel} onPress={closeScreen} />
       <View style={styles.title}>
         {title !== undefined && (
           <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,6 +19,7 @@ import { strings } from '../../ui/strings';
 import { sizes, spacing, useColors } from '../../ui/theme';
 import { SaveIconButton } from '../result/save-buttons';
 import { useOutputSharing } from '../result/use-output-sharing';
+import { useScreenCloser } from '../shared/use-screen-closer';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -39,6 +40,7 @@ export function OutputViewer({
   onSelect,
 }: OutputViewerProps) {
   const colors = useColors();
+  const closeScreen = useScreenCloser();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomInset();
   const isFocused = useIsFocused();
@@ -64,12 +66,7 @@ export function OutputViewer({
         </View>
       )}
       <View style={styles.bar}>
-        <IconButton
-          icon={X}
-          label={strings.common.close}
-          variant="media"
-          onPress={() => router.back()}
-        />
+        <IconButton icon={X} label={strings.common.close} variant="media" onPress={closeScreen} />
         <View accessible style={styles.title}>
           <Text variant="heading" color="onMedia" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {strings.common.modeNames[job.mode]}

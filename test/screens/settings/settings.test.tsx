@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createDeferred } from '../../fakes/deferred';
 import { createVideoInfo } from '../../fakes/media-fixtures';
 import { launchTestApp } from '../../test-app';
-import { advanceTimers, pressButton, renderApp } from '../render-app';
+import { advanceTimers, doubleTapButton, pressButton, renderApp } from '../render-app';
 
 // Only a native build embeds the app config.
 jest.mock('expo-constants', () => ({
@@ -168,6 +168,15 @@ describe('About', () => {
     await pressButton('About');
 
     expect(screen.getByText(/^All processing happens on the phone\./)).toBeOnTheScreen();
+  });
+
+  it('goes back one screen after a double tap on Back', async () => {
+    await renderSettings();
+    await pressButton('About');
+
+    await doubleTapButton('Back');
+
+    expect(screen).toHavePathname('/settings');
   });
 
   it('shows the version of the app config', async () => {
