@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CARD_GAP } from './card-width';
 import { ClipCard, useCaptionSize } from './clip-card';
 import type { Size } from '../../planner/resolution-tier';
 import type { JobDetail, StoredOutput } from '../../stores/job-detail-store';
 import { findNextOutput } from '../../stores/job-detail-store';
 import { spacing } from '../../ui/theme';
 
-const CARD_GAP = spacing.md;
 /** Pixel rounding changes the content length as cards mount, which must not undo a user's scroll. */
 const LENGTH_TOLERANCE = 2;
 

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { computeCardWidth } from './card-width';
 import { useCaptionSize } from './clip-card';
 import { ClipList } from './clip-list';
 import { ResultHeading } from './result-heading';
@@ -10,17 +11,16 @@ import { spacing } from '../../ui/theme';
 import { MeasuredArea } from '../shared/measured-area';
 
 const MIN_PICTURE_HEIGHT = 240;
-/** Leaves the edge of the following card in view, to show that the row scrolls. */
-const MAX_WIDTH_FRACTION = 0.82;
 
 /** Portrait and square clips, side by side and as tall as the free height allows. */
 export function ClipRow({ detail, aspectRatio }: { detail: JobDetail; aspectRatio: number }) {
   const captionSize = useCaptionSize();
 
   function computePictureSize(area: Size): Size {
-    const maxWidth = area.width * MAX_WIDTH_FRACTION;
-    const height = Math.min(area.height - captionSize.height, maxWidth / aspectRatio);
-    const width = Math.max(height * aspectRatio, captionSize.minWidth);
+    const maxHeight = area.height - captionSize.height;
+    const cardWidth = computeCardWidth(maxHeight * aspectRatio, area.width);
+    const width = Math.max(cardWidth, captionSize.minWidth);
+    const height = Math.min(width / aspectRatio, maxHeight);
     return { width: Math.floor(width), height: Math.floor(height) };
   }
 
