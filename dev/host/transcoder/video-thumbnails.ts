@@ -10,6 +10,8 @@ import { MS_PER_SECOND } from '../../../src/model/units';
 import type { Size } from '../../../src/planner/resolution-tier';
 
 const MAX_PROCESS_COUNT = 4;
+/** Up to this time, decoding from the start is faster than a process that finds a keyframe. */
+const MIN_SEEK_TIME_MS = 1000;
 
 type Thumbnail = ThumbnailRequest['thumbnails'][number];
 
@@ -42,6 +44,9 @@ async function findKeyframeTimesMs(
   source: VideoSource,
   { thumbnails, toleranceMs }: ThumbnailRequest,
 ): Promise<number[]> {
+  if (thumbnails.every(({ timeMs }) => timeMs < MIN_SEEK_TIME_MS)) {
+    return [0];
+  }
   const seekTimesMs = [0, ...thumbnails.flatMap(({ timeMs }) => [timeMs, timeMs + toleranceMs])];
   const intervals = seekTimesMs.map(
     (timeMs) => `${(source.startTimeS + timeMs / MS_PER_SECOND).toFixed(3)}%+#1`,
