@@ -29,7 +29,6 @@ export function createBrowserServices(): Services {
       moveFile: (sourceUri, destinationUri) =>
         host.fileStorage.moveFile.mutate({ sourceUri, destinationUri }),
       deleteFile: (uri) => host.fileStorage.deleteFile.mutate(uri),
-      hasFile: (uri) => host.fileStorage.hasFile.mutate(uri),
       getAvailableBytes: () => host.fileStorage.getAvailableBytes.mutate(),
     },
     mediaPicker: dialogMediaPicker,

@@ -1,4 +1,3 @@
-import { host } from './host-client';
 import type { ShareSheet } from '../../src/services/services';
 
 /** Chromium drops downloads beyond 10 per second. */
@@ -15,7 +14,8 @@ export const downloadShareSheet: ShareSheet = {
 };
 
 async function downloadFile(uri: string): Promise<void> {
-  if (!(await host.fileStorage.hasFile.mutate(uri))) {
+  const response = await fetch(uri, { method: 'HEAD' });
+  if (!response.ok) {
     throw new Error(`uri (${uri}) does not exist`);
   }
   Object.assign(document.createElement('a'), { href: uri, download: '' }).click();

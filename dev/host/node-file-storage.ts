@@ -14,12 +14,12 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
     async createDirectory(uri) {
       await mkdir(fileURLToPath(uri), { recursive: true });
     },
-    listDirectory: (uri) => readdir(fileURLToPath(uri)),
+    listDirectory: async (uri) =>
+      existsSync(fileURLToPath(uri)) ? readdir(fileURLToPath(uri)) : [],
     deleteDirectory: (uri) => rm(fileURLToPath(uri), { recursive: true, force: true }),
     moveFile: (sourceUri, destinationUri) =>
       rename(fileURLToPath(sourceUri), fileURLToPath(destinationUri)),
     deleteFile: (uri) => rm(fileURLToPath(uri), { force: true }),
-    hasFile: async (uri) => existsSync(fileURLToPath(uri)),
     async getAvailableBytes() {
       const { bavail, bsize } = await statfs(rootDirectory);
       return bavail * bsize;

@@ -82,7 +82,7 @@ export const progressScenarios: Scenarios = {
   'job-load-failed': async ({ app, page, captureScreen }) => {
     const job = await app.seedJob({ mode: 'photo' });
     await app.launchApp();
-    app.host.services.fileStorage.hasFile = () => Promise.reject(new Error('disk I/O error'));
+    app.host.services.fileStorage.listDirectory = () => Promise.reject(new Error('disk I/O error'));
     await app.openRoute(`/jobs/${job.id}`);
     await page.getByText("This didn't open").waitFor();
     await captureScreen('job-load-failed');

@@ -24,7 +24,6 @@ async function deleteOrphanDirectories(
 ): Promise<void> {
   const { rootUri } = fileStorage;
   await fileStorage.deleteDirectory(getPreviewsDirectoryUri(rootUri));
-  await fileStorage.createDirectory(getJobsDirectoryUri(rootUri));
   for (const directoryName of await fileStorage.listDirectory(getJobsDirectoryUri(rootUri))) {
     if (!jobIds.has(directoryName)) {
       await fileStorage.deleteDirectory(getJobDirectoryUri(rootUri, directoryName));

@@ -39,14 +39,13 @@ export interface FileStorage {
   rootUri: string;
   /** Creates missing parents too. Does nothing when the directory exists. */
   createDirectory(uri: string): Promise<void>;
-  /** Resolves with the names of the entries of an existing directory. */
+  /** Resolves with the names of the directory's entries, or with none when it is absent. */
   listDirectory(uri: string): Promise<string[]>;
   /** Recursive. Does nothing when the directory is absent. */
   deleteDirectory(uri: string): Promise<void>;
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Does nothing when the file is absent. */
   deleteFile(uri: string): Promise<void>;
-  hasFile(uri: string): Promise<boolean>;
   getAvailableBytes(): Promise<number>;
 }
 

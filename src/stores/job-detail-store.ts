@@ -2,6 +2,7 @@ import { proxy, ref } from 'valtio';
 
 import type { Repositories } from '../database/repositories';
 import { getJobOptions } from '../jobs/draft';
+import { getOutputDirectoryUri } from '../jobs/job-files';
 import type { Job } from '../model/job';
 import type { Output } from '../model/output';
 import { planExport } from '../planner/plan-export';
@@ -90,10 +91,16 @@ export class JobDetailStore {
       return null;
     }
     const outputs = await this.repositories.outputs.listOutputs(jobId);
-    const storedOutputs = outputs.map(async (output) => ({
-      ...output,
-      isFileMissing: !(await this.services.fileStorage.hasFile(output.fileUri)),
-    }));
-    return { job, outputs: await Promise.all(storedOutputs) };
+    const { fileStorage } = this.services;
+    const directoryUri = getOutputDirectoryUri(fileStorage.rootUri, jobId);
+    const fileNames = job.status === 'done' ? await fileStorage.listDirectory(directoryUri) : [];
+    const fileUris = new Set(fileNames.map((fileName) => directoryUri + fileName));
+    return {
+      job,
+      outputs: outputs.map((output) => ({
+        ...output,
+        isFileMissing: !fileUris.has(output.fileUri),
+      })),
+    };
   }
 }

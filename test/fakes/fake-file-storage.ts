@@ -37,10 +37,6 @@ export class FakeFileStorage implements FileStorage {
     this.files.delete(uri);
   }
 
-  async hasFile(uri) {
-    return this.files.has(uri);
-  }
-
   async getAvailableBytes() {
     return this.availableBytes;
   }

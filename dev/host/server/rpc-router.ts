@@ -60,7 +60,6 @@ export function createRpcRouter(
         .input(v.object({ sourceUri: uri, destinationUri: uri }))
         .mutation(({ input }) => fileStorage.moveFile(input.sourceUri, input.destinationUri)),
       deleteFile: uriProcedure.mutation(({ input }) => fileStorage.deleteFile(input)),
-      hasFile: uriProcedure.mutation(({ input }) => fileStorage.hasFile(input)),
       getAvailableBytes: procedure.mutation(() => fileStorage.getAvailableBytes()),
     },
     mediaPicker: {

@@ -13,12 +13,14 @@ export function createFileStorage(): FileStorage {
       // The flag is an attribute of the root directory, which this call may just have created.
       await systemModule.excludeFromBackup?.(rootUri);
     },
-    listDirectory: async (uri) => new Directory(uri).list().map((entry) => entry.name),
+    async listDirectory(uri) {
+      const directory = new Directory(uri);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
     deleteDirectory: async (uri) => deleteIfPresent(new Directory(uri)),
     moveFile: async (sourceUri, destinationUri) =>
       new File(sourceUri).move(new File(destinationUri)),
     deleteFile: async (uri) => deleteIfPresent(new File(uri)),
-    hasFile: async (uri) => new File(uri).exists,
     getAvailableBytes: () => systemModule.getAvailableBytes(),
   };
 }

@@ -36,12 +36,12 @@ describe('clips', () => {
   it('grows portrait cards to the free height', async () => {
     await openResult('clips', { options: { frame: 'blur' } });
 
-    const layout = { width: 390, height: 724 };
+    const layout = { width: 390, height: 624 };
     fireEvent(screen.getByTestId('measured-area'), 'layout', { nativeEvent: { layout } });
 
     expect(screen.getByRole('button', { name: /^Play clip 1/ })).toHaveStyle({
-      width: 319,
-      height: 568,
+      width: 303,
+      height: 540,
     });
   });
 
@@ -215,7 +215,9 @@ describe('loading', () => {
     const firstApp = await launchTestApp();
     const { job } = await firstApp.runExport('photo', createImageInfo());
     const app = await firstApp.relaunchApp();
-    jest.spyOn(app.services.fileStorage, 'hasFile').mockRejectedValueOnce(new Error('I/O error'));
+    jest
+      .spyOn(app.services.fileStorage, 'listDirectory')
+      .mockRejectedValueOnce(new Error('I/O error'));
     await renderApp(app, `/jobs/${job.id}`);
 
     await pressButton('Retry');
